@@ -1,0 +1,20 @@
+import type { LayerId } from "@/audio/soundscape/mix";
+
+/** One mono 48 kHz FLAC file in assets/sounds. */
+export interface Recording {
+    fileName: string;
+    /** Sounding pitch at A4 = 440 Hz, or null on an unpitched layer. */
+    midiNote: number | null;
+    /** Integrated loudness of a sustained recording; maximum momentary loudness of a one-shot. */
+    loudnessLufs: number;
+    frameCount: number;
+}
+
+/** Recordings of one timbre or location, such as a harp at several pitches. */
+export interface Instrument {
+    /** Unique within its layer. */
+    id: string;
+    layer: LayerId;
+    label: string;
+    recordings: Recording[];
+}

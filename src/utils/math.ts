@@ -1,0 +1,8 @@
+export function clamp(value: number, minimum: number, maximum: number): number {
+    "worklet";
+    return Math.min(Math.max(value, minimum), maximum);
+}
+
+export function convertDecibelsToGain(decibels: number): number {
+    return 10 ** (decibels / 20);
+}
