@@ -1,3 +1,4 @@
+import manifest from "@assets/sounds/manifest.json";
 import type { LayerId } from "@/audio/soundscape/mix";
 
 /** One mono 48 kHz FLAC file in assets/sounds. */
@@ -17,4 +18,17 @@ export interface Instrument {
     layer: LayerId;
     label: string;
     recordings: Recording[];
+}
+
+/** In layer order. Every layer has at least one instrument, and pitched recordings ascend. */
+export const INSTRUMENTS = manifest as Instrument[];
+
+export function getLayerInstruments(layer: LayerId): Instrument[] {
+    return INSTRUMENTS.filter((instrument) => instrument.layer === layer);
+}
+
+/** Falls back to the layer's first instrument, so a preset still plays after the bank is replaced. */
+export function getInstrument(layer: LayerId, id: string): Instrument {
+    const instruments = getLayerInstruments(layer);
+    return instruments.find((instrument) => instrument.id === id) ?? instruments[0];
 }

@@ -1,0 +1,21 @@
+import { applyFilter } from "./filters";
+import type { Signal } from "./signal";
+
+/** Runs `process` over two passes of `loop` and keeps the second, so filter and reverb tails wrap to the start. */
+export function processLoop(loop: Signal, process: (signal: Signal) => Signal): Signal {
+    const repeated = new Float32Array(2 * loop.length);
+    repeated.set(loop);
+    repeated.set(loop, loop.length);
+    return process(repeated).slice(loop.length);
+}
+
+function smoothPower(power: Signal): Signal {
+    return processLoop(power, (signal) => applyFilter(signal, "lowpass", 1.5, 0.5));
+}
+
+/** Removes most slow level changes, which would reveal the loop's period. Changes of timbre remain. */
+export function levelLoop(loop: Signal): Signal {
+    // Filtering forward and then backward cancels the filter's delay.
+    const power = smoothPower(smoothPower(loop.map((sample) => sample * sample)).reverse()).reverse();
+    return loop.map((sample, frame) => sample * power[frame] ** -0.4);
+}
