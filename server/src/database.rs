@@ -1,0 +1,33 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use apalis_postgres::PostgresStorage;
+use clap::{Args, value_parser};
+use sqlx::{Connection, PgConnection, PgPool, postgres::PgPoolOptions};
+
+/// Shorter than the request timeout, so that a database outage is reported as such.
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+
+#[derive(Args, Clone)]
+pub struct DatabaseConfig {
+    /// PostgreSQL database, as postgres://USER:PASSWORD@HOST/DATABASE
+    #[arg(long, env, hide_env_values = true)]
+    pub database_url: String,
+    /// Maximum number of connections of this process; one of them listens for events
+    #[arg(long, env, default_value_t = 10, value_parser = value_parser!(u32).range(3..))]
+    pub database_pool_size: u32,
+}
+
+pub async fn connect_and_migrate(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
+    // A pool retries until its timeout and then hides the cause; a single connection reports it at once.
+    let connection = PgConnection::connect(&config.database_url).await.context("cannot connect to DATABASE_URL")?;
+    connection.close().await?;
+
+    let pool = PgPoolOptions::new()
+        .max_connections(config.database_pool_size)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .connect_lazy(&config.database_url)?;
+    PostgresStorage::setup(&pool).await.context("cannot migrate the job queue")?;
+    sqlx::migrate!().run(&pool).await.context("cannot migrate the database")?;
+    Ok(pool)
+}

@@ -1,0 +1,22 @@
+//! Slowlight's HTTP API, background jobs and back office.
+//!
+//! An entry point builds a [`state::AppState`] from a configuration and its services, then calls [`server::run`].
+
+pub mod admin;
+pub mod clock;
+pub mod config;
+pub mod content;
+pub mod database;
+pub mod error;
+pub mod events;
+pub mod extract;
+mod health;
+pub mod input;
+pub mod jobs;
+pub mod mail;
+pub mod media;
+pub mod rate_limit;
+pub mod router;
+pub mod server;
+pub mod state;
+pub mod telemetry;

@@ -1,0 +1,3 @@
+mod transport;
+
+pub use transport::{Mailer, SmtpMailer};

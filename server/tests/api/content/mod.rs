@@ -1,0 +1,1 @@
+//! Tests of the content API and of media.
