@@ -1,0 +1,31 @@
+import { Image, type ImageProps } from "expo-image";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Icon, type IconName } from "@/components/Icon";
+import { COLORS } from "@/theme/colors";
+import { mergeClasses } from "@/utils/mergeClasses";
+
+interface ArtworkProps {
+    source: ImageProps["source"];
+    /** Shows while the image loads, and stays if there is none. */
+    placeholderIcon?: IconName;
+    /** Sets the size, and optionally the corner radius. */
+    className: string;
+}
+
+export function Artwork({ source, placeholderIcon = "musical-notes-outline", className }: ArtworkProps): ReactElement {
+    return (
+        <View
+            aria-hidden
+            className={mergeClasses(
+                "items-center justify-center overflow-hidden rounded-control bg-control",
+                className,
+            )}
+        >
+            <Icon name={placeholderIcon} size={22} color={COLORS.subtle} />
+            {source ? (
+                <Image source={source} accessibilityLabel="" transition={150} className="absolute inset-0" />
+            ) : null}
+        </View>
+    );
+}
