@@ -35,6 +35,7 @@ const phoneProjects = ["ios", "android"].map((platform) => ({
         "react-native-gesture-handler/jestSetup",
         "<rootDir>/test/setup.js",
     ],
+    setupFilesAfterEnv: ["<rootDir>/test/resetState.ts"],
     transformIgnorePatterns: [
         `/node_modules/(?!(${ESM_PACKAGES.join("|")}))`,
         "/node_modules/react-native-reanimated/plugin/",

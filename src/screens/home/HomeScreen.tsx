@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+import { Screen } from "@/components/Screen";
+
+export function HomeScreen(): ReactElement {
+    return (
+        <Screen isTabRoot title="Home">
+            {null}
+        </Screen>
+    );
+}

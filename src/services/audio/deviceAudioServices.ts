@@ -1,0 +1,5 @@
+import type { AudioServices } from "@/services/audio/audioServices";
+
+export function createDeviceAudioServices(): AudioServices {
+    return {};
+}

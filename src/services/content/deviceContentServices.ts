@@ -1,0 +1,5 @@
+import type { ContentServices } from "@/services/content/contentServices";
+
+export function createDeviceContentServices(): ContentServices {
+    return {};
+}

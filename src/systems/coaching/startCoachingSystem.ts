@@ -1,0 +1,3 @@
+export function startCoachingSystem(): () => void {
+    return () => {};
+}

@@ -1,0 +1,3 @@
+export function startConnectionSystem(): () => void {
+    return () => {};
+}

@@ -1,0 +1,3 @@
+export function startContentSystem(): () => void {
+    return () => {};
+}

@@ -1,0 +1,3 @@
+export function startPlaybackSystem(): () => void {
+    return () => {};
+}

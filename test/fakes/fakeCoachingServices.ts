@@ -1,0 +1,5 @@
+import type { CoachingServices } from "@/services/coaching/coachingServices";
+
+export function createFakeCoachingServices(): CoachingServices {
+    return {};
+}
