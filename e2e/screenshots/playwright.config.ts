@@ -1,0 +1,14 @@
+import { defineConfig } from "@playwright/test";
+import baseConfig from "../../playwright.config";
+import { DEVICES } from "./devices";
+
+export default defineConfig({
+    ...baseConfig,
+    testDir: ".",
+    testMatch: "*.screens.ts",
+    outputDir: "../../test-results",
+    projects: Object.entries(DEVICES).map(([name, { viewport }]) => ({
+        name,
+        use: { viewport, deviceScaleFactor: 2 },
+    })),
+});
