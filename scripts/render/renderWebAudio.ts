@@ -1,8 +1,19 @@
 import "./singleWorkerThread";
 import { GainNode, OfflineAudioContext } from "node-web-audio-api";
 import { type AudioEnvironment, TICK_INTERVAL_SEC } from "@/audio/graph/audioEnvironment";
+import type { DecodedBank } from "@/audio/graph/decodedBank";
 import { SAMPLE_RATE } from "@/audio/sampleRate";
+import { loadBank } from "./loadBank";
 import { type GraphBuilder, type StereoSamples, TICK_FRAME_COUNT } from "./renderer";
+
+/** Both libraries implement the Web Audio API, but their classes are nominally distinct types. */
+function createEnvironment(context: OfflineAudioContext): AudioEnvironment {
+    return { context, GainNode } as unknown as AudioEnvironment;
+}
+
+export function loadWebAudioBank(): Promise<DecodedBank> {
+    return loadBank(createEnvironment(new OfflineAudioContext(1, 1, SAMPLE_RATE)).context);
+}
 
 /** node-web-audio-api prints a warning for `buffer = null`, which only the native engine needs. */
 function ignoreNullBuffer(source: AudioBufferSourceNode): AudioBufferSourceNode {
@@ -29,8 +40,7 @@ export async function renderWebAudio(durationSec: number, buildGraph: GraphBuild
     const createBufferSource = context.createBufferSource.bind(context);
     context.createBufferSource = () => ignoreNullBuffer(createBufferSource());
 
-    // Both libraries implement the Web Audio API, but their classes are nominally distinct types.
-    const tick = buildGraph({ context, GainNode } as unknown as AudioEnvironment);
+    const tick = buildGraph(createEnvironment(context));
     const ticks: Promise<void>[] = [];
     for (let tickIndex = 1; tickIndex < tickCount; tickIndex++) {
         const suspension = context.suspend(tickIndex * TICK_INTERVAL_SEC);

@@ -1,4 +1,4 @@
-import { isInKey, type MusicalKey, SEMITONES_PER_OCTAVE } from "@/music/scales";
+import { getPitchClass, isInKey, type MusicalKey, SEMITONES_PER_OCTAVE } from "@/music/scales";
 
 /** Lists the MIDI notes within an octave of a fractional pitch, nearest first. Of two equally near, the lower is first. */
 export function listNearestNotes(pitch: number): number[] {
@@ -14,4 +14,9 @@ export function listNearestNotes(pitch: number): number[] {
 /** Returns the note of the key that is nearest to a fractional MIDI pitch. Ties go down. */
 export function quantizeToScale(pitch: number, key: MusicalKey): number {
     return listNearestNotes(pitch).filter((note) => isInKey(note, key))[0];
+}
+
+/** Returns the note of pitchClass that is nearest to a fractional MIDI pitch. Ties go down. */
+export function quantizeToPitchClass(pitch: number, pitchClass: number): number {
+    return listNearestNotes(pitch).filter((note) => getPitchClass(note) === pitchClass)[0];
 }

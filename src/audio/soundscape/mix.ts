@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { SCALE_IDS } from "@/music/scales";
+import { createRecord } from "@/utils/createRecord";
 
 export const PITCHED_LAYER_IDS = ["sub", "drone", "pad", "glow", "pluck", "bells"] as const;
 export const UNPITCHED_LAYER_IDS = ["pulse", "tech", "field", "dust"] as const;
@@ -12,6 +13,7 @@ export type MacroId = (typeof MACRO_IDS)[number];
 export type ControlId = (typeof CONTROL_IDS)[number];
 
 export const MAX_CONTROL_VALUE = 100;
+export const MAX_GAIN_DB = 12;
 
 const controlSchema = z.object({
     value: z.int().min(0).max(MAX_CONTROL_VALUE),
@@ -28,7 +30,18 @@ export const mixSchema = z.object({
     /** Tempo before tape speed. The upper bound is heard as 300 BPM at half speed. */
     pulseBpm: z.number().min(20).max(600),
     /** Output trim that brings the mix to the common loudness. */
-    gainDb: z.number().min(-12).max(12),
+    gainDb: z.number().min(-MAX_GAIN_DB).max(MAX_GAIN_DB),
 });
 
 export type Mix = z.infer<typeof mixSchema>;
+
+/** Control values without their animate flags. Animation makes them fractional. */
+export type ControlValues = Record<ControlId, number>;
+
+export function isPitchedLayer(layer: LayerId): boolean {
+    return PITCHED_LAYER_IDS.some((pitchedLayer) => pitchedLayer === layer);
+}
+
+export function getSetValues(mix: Pick<Mix, "controls">): ControlValues {
+    return createRecord(CONTROL_IDS, (controlId) => mix.controls[controlId].value);
+}

@@ -1,0 +1,51 @@
+import type { BeatClock } from "@/audio/soundscape/composition/beatClock";
+import type { HeldNotes } from "@/audio/soundscape/composition/heldNotes";
+import type { Phrase } from "@/audio/soundscape/composition/motifs";
+import type { Progression } from "@/audio/soundscape/composition/progression";
+import type { LayerId } from "@/audio/soundscape/mix";
+import type { Random } from "@/utils/random";
+
+export type Range = readonly [minimum: number, maximum: number];
+
+export interface NoteEvent {
+    layer: LayerId;
+    /** On the audio clock, like every time and duration in a composition: tape speed is already applied. */
+    startTime: number;
+    /** The sounding pitch, or null on an unpitched layer. */
+    midiNote: number | null;
+    /** Gain from 0 to 1. */
+    strength: number;
+    pan: number;
+    /** From 0 to below 1. Selects among the recordings of an unpitched instrument. */
+    variant: number;
+    /** Null for a one-shot, which plays to the end of its recording. */
+    sustain: { attackSec: number; releaseSec: number; durationSec: number; loopPosition: number } | null;
+}
+
+/** The state that all lines of a piece share. */
+export interface Ensemble {
+    /** Density from 0 to 1, including its slow swell. */
+    activity: number;
+    tapeRate: number;
+    progression: Progression;
+    heldNotes: HeldNotes;
+    beatClock: BeatClock;
+    composePhrase: () => Phrase;
+    /** The pluck's latest phrase, until the bells answer it. */
+    unansweredPhrase: Phrase | null;
+    /** No phrase starts before this time, so pluck and bells take turns. */
+    phraseEndTime: number;
+}
+
+export interface LineContext {
+    layer: LayerId;
+    instrumentId: string;
+    ensemble: Ensemble;
+    /** The layer's own stream, so that nothing another layer does changes its draws. */
+    random: Random;
+    /** Attack of a sustained line's first note. */
+    entryFadeSec: number;
+}
+
+/** One monophonic part. Given its current time, it returns the note to play, if any, and when to call it again. */
+export type Line = (time: number) => { note: NoteEvent | null; nextTime: number };

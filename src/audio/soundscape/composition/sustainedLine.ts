@@ -1,0 +1,60 @@
+import type { Line, LineContext, Range } from "@/audio/soundscape/composition/line";
+
+const RETRY_INTERVAL_SEC = 1;
+const PAN_JITTER = 0.1;
+
+/** At full activity, rests shrink to this share of restSec. */
+const MIN_REST_RATIO = 0.15;
+
+/** Durations are at full tape speed. */
+export interface SustainedLineSpec {
+    pan: number;
+    strength: Range;
+    fadeSec: Range;
+    /** From a note's start to the start of its release. */
+    holdSec: Range;
+    /** From that release to the next note, at zero activity. Without it, notes crossfade continuously. */
+    restSec?: Range;
+    /** The line is silent below this activity. */
+    minActivity?: number;
+}
+
+/** Returns null if the line must wait for a clash to pass. */
+export type PitchSelector = (time: number) => { midiNote: number | null; latestReleaseTime?: number } | null;
+
+/** A line of long looped notes. Each duration is drawn anew, so lines never fall into step. */
+export function createSustainedLine(context: LineContext, spec: SustainedLineSpec, selectPitch: PitchSelector): Line {
+    const { layer, ensemble, random } = context;
+    const drawSeconds = (range: Range): number => random.real(...range) / ensemble.tapeRate;
+    let attackSec = context.entryFadeSec;
+
+    return (time) => {
+        const pitch = ensemble.activity >= (spec.minActivity ?? 0) ? selectPitch(time) : null;
+        if (!pitch) {
+            attackSec = spec.fadeSec[0] / ensemble.tapeRate;
+            return { note: null, nextTime: time + RETRY_INTERVAL_SEC };
+        }
+
+        const { midiNote, latestReleaseTime = Infinity } = pitch;
+        const releaseTime = Math.max(time + attackSec, Math.min(time + drawSeconds(spec.holdSec), latestReleaseTime));
+        const releaseSec = drawSeconds(spec.fadeSec);
+        const endTime = releaseTime + releaseSec;
+        const note = {
+            layer,
+            midiNote,
+            startTime: time,
+            strength: random.real(...spec.strength),
+            pan: spec.pan * random.real(1 - PAN_JITTER, 1 + PAN_JITTER),
+            variant: random.real(0, 1),
+            sustain: { attackSec, releaseSec, durationSec: endTime - time, loopPosition: random.real(0, 1) },
+        };
+        if (midiNote !== null) {
+            ensemble.heldNotes.add({ layer, midiNote, releaseTime, endTime });
+        }
+
+        // The next attack mirrors this release, which keeps the power of a crossfade constant.
+        attackSec = releaseSec;
+        const restRatio = 1 - (1 - MIN_REST_RATIO) * ensemble.activity;
+        return { note, nextTime: releaseTime + (spec.restSec ? restRatio * drawSeconds(spec.restSec) : 0) };
+    };
+}

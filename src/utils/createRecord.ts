@@ -1,0 +1,7 @@
+/** Builds an object with a value for every key, in key order. */
+export function createRecord<Key extends string, Value>(
+    keys: readonly Key[],
+    createValue: (key: Key) => Value,
+): Record<Key, Value> {
+    return Object.fromEntries(keys.map((key) => [key, createValue(key)])) as Record<Key, Value>;
+}
