@@ -1,0 +1,41 @@
+import { LegendList, type LegendListProps } from "@legendapp/list/react-native";
+import type { ReactElement } from "react";
+import { useRefreshControl } from "@/hooks/useRefreshControl";
+
+export const PAGE_MARGIN = 16;
+
+type VirtualListProps<Item> = Omit<LegendListProps<Item>, "children" | "data" | "renderItem" | "onRefresh"> & {
+    data: readonly Item[];
+    renderItem: (item: Item, index: number) => ReactElement;
+    onRefresh?: () => Promise<unknown>;
+};
+
+/** A list with page margins that mounts only the rows near the viewport. Rows are recycled, so they keep no state. */
+export function VirtualList<Item extends { id: string }>({
+    renderItem,
+    onRefresh,
+    contentContainerStyle,
+    ...props
+}: VirtualListProps<Item>): ReactElement {
+    const refreshControl = useRefreshControl(onRefresh);
+
+    return (
+        <LegendList
+            testID="virtual-list"
+            recycleItems
+            keyExtractor={(item) => item.id}
+            renderItem={({ item, index }) => renderItem(item, index)}
+            // Legend List renders a mounted row again only when its item or extraData changes.
+            extraData={{ renderItem }}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            style={{ flex: 1 }}
+            contentContainerStyle={[
+                { paddingLeft: PAGE_MARGIN, paddingRight: PAGE_MARGIN, paddingTop: 4, paddingBottom: PAGE_MARGIN },
+                contentContainerStyle,
+            ]}
+            {...props}
+        />
+    );
+}
