@@ -1,3 +1,6 @@
-export function startCoachingSystem(): () => void {
-    return () => {};
+import { startTimeSystem } from "@/systems/time/startTimeSystem";
+import type { Disposer } from "@/utils/disposers";
+
+export function startCoachingSystem(): Disposer {
+    return startTimeSystem();
 }

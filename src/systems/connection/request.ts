@@ -1,0 +1,28 @@
+import { type AxiosError, type AxiosResponse, isAxiosError } from "axios";
+import { configureApiClient } from "@/api/client";
+import { classifyFailure, type Failure, OFFLINE_FAILURE } from "@/api/failure";
+import type { ErrorBody } from "@/api/generated";
+import { isOnline$ } from "@/systems/connection/connection";
+import { getDeviceId } from "@/systems/connection/deviceId";
+import { recordServerDate } from "@/systems/connection/serverClock";
+
+export type RequestResult<Data> = { data: Data; failure: undefined } | { data: undefined; failure: Failure };
+
+// At module level, because a background task sends requests without starting the systems.
+configureApiClient(getDeviceId);
+
+/** Runs one operation of the generated client, as in `sendRequest(() => holdSlot({ path: { id } }))`. */
+export async function sendRequest<Data>(
+    callOperation: () => Promise<AxiosResponse<Data> | AxiosError<ErrorBody>>,
+): Promise<RequestResult<NonNullable<Data>>> {
+    if (!isOnline$.peek()) {
+        return { data: undefined, failure: OFFLINE_FAILURE };
+    }
+    const response = await callOperation();
+    if (isAxiosError<ErrorBody>(response)) {
+        return { data: undefined, failure: classifyFailure(response, isOnline$.peek()) };
+    }
+    recordServerDate(String(response.headers.date));
+    // The generated client replaces an absent body with {}.
+    return { data: response.data as NonNullable<Data>, failure: undefined };
+}
