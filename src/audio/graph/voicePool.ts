@@ -1,12 +1,16 @@
-import type { GainNode, StereoPannerNode } from "react-native-audio-api";
+import type { AudioNode, GainNode } from "react-native-audio-api";
 import type { AudioEnvironment } from "@/audio/graph/audioEnvironment";
 import { createRampedGain, type RampedGain } from "@/audio/graph/paramRamp";
 import { type ManagedVoice, startVoice, type Voice, type VoiceOptions } from "@/audio/graph/voice";
 
 const STEAL_RELEASE_SEC = 0.15;
 
+/** A panner costs as much as the rest of a voice, so voices at one position share it and centered voices have none. */
+const PAN_STEP = 0.25;
+const CENTER_PAN_GAIN = Math.SQRT1_2;
+
 export interface PannedVoiceOptions extends VoiceOptions {
-    /** From -1 (left) to 1 (right). */
+    /** From -1 (left) to 1 (right), rounded to a quarter. */
     pan?: number;
 }
 
@@ -22,22 +26,30 @@ export interface VoicePool {
     getVoiceCount(): number;
 }
 
-/** The nodes after a source. They stay connected and are reused, because the native engine frees nodes only at GC. */
-interface Channel {
-    envelope: RampedGain;
-    panner: StereoPannerNode;
+/** One pan position. Its nodes stay connected and are reused, because the native engine frees nodes only at GC. */
+interface PanPosition {
+    input: AudioNode;
+    idleEnvelopes: RampedGain[];
 }
 
 /** output must be an explicit stereo gain. */
 export function createVoicePool(audio: AudioEnvironment, output: GainNode, maxVoiceCount: number): VoicePool {
-    const idleChannels: Channel[] = [];
-    const channelsByVoice = new Map<ManagedVoice, Channel>();
+    const positionsByPan = new Map<number, PanPosition>([[0, { input: output, idleEnvelopes: [] }]]);
+    const channelsByVoice = new Map<ManagedVoice, { envelope: RampedGain; position: PanPosition }>();
 
-    function createChannel(): Channel {
-        const envelope = createRampedGain(audio, 0, 1);
+    function createPosition(pan: number): PanPosition {
         const panner = audio.context.createStereoPanner();
-        envelope.node.connect(panner).connect(output);
-        return { envelope, panner };
+        panner.pan.value = pan;
+        panner.connect(output);
+        const position = { input: panner, idleEnvelopes: [] };
+        positionsByPan.set(pan, position);
+        return position;
+    }
+
+    function createEnvelope(position: PanPosition): RampedGain {
+        const envelope = createRampedGain(audio, 0, 1);
+        envelope.node.connect(position.input);
+        return envelope;
     }
 
     function stealVoiceIfFull(time: number): void {
@@ -52,10 +64,12 @@ export function createVoicePool(audio: AudioEnvironment, output: GainNode, maxVo
     return {
         play(options) {
             stealVoiceIfFull(Math.max(options.startTime, audio.context.currentTime));
-            const channel = idleChannels.pop() ?? createChannel();
-            channel.panner.pan.value = options.pan ?? 0;
-            const voice = startVoice(audio.context, channel.envelope, options);
-            channelsByVoice.set(voice, channel);
+            const pan = Math.round((options.pan ?? 0) / PAN_STEP) * PAN_STEP;
+            const position = positionsByPan.get(pan) ?? createPosition(pan);
+            const envelope = position.idleEnvelopes.pop() ?? createEnvelope(position);
+            const gain = pan === 0 ? options.gain * CENTER_PAN_GAIN : options.gain;
+            const voice = startVoice(audio.context, envelope, { ...options, gain });
+            channelsByVoice.set(voice, { envelope, position });
             return voice;
         },
 
@@ -72,10 +86,10 @@ export function createVoicePool(audio: AudioEnvironment, output: GainNode, maxVo
         },
 
         freeEndedVoices() {
-            for (const [voice, channel] of channelsByVoice) {
+            for (const [voice, { envelope, position }] of channelsByVoice) {
                 if (voice.tryFree()) {
                     channelsByVoice.delete(voice);
-                    idleChannels.push(channel);
+                    position.idleEnvelopes.push(envelope);
                 }
             }
         },

@@ -3,8 +3,8 @@ import { type AudioEnvironment, TICK_INTERVAL_SEC } from "@/audio/graph/audioEnv
 import type { DecodedBank } from "@/audio/graph/decodedBank";
 import { MIN_RAMP_SEC, SCHEDULING_LEAD_SEC } from "@/audio/graph/paramRamp";
 import { type Animator, createAnimator } from "@/audio/soundscape/animation";
-import { type Composer, CROSSFADE_SEC, createComposer } from "@/audio/soundscape/composition/composer";
-import type { NoteEvent } from "@/audio/soundscape/composition/line";
+import { type Composer, createComposer } from "@/audio/soundscape/composition/composer";
+import { CROSSFADE_SEC, type NoteEvent } from "@/audio/soundscape/composition/line";
 import { createMasterChain } from "@/audio/soundscape/masterChain";
 import { CONTROL_IDS, type ControlValues, getSetValues, LAYER_IDS, type Mix } from "@/audio/soundscape/mix";
 import { createMixer } from "@/audio/soundscape/mixer";

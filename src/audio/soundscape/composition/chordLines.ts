@@ -30,18 +30,18 @@ interface ChordLineSpec extends SustainedLineSpec {
 
 const PAD_SHAPE = { strength: [0.65, 1], fadeSec: [4, 7] } as const;
 const PAD_SPECS: readonly ChordLineSpec[] = [
-    { ...PAD_SHAPE, centerNote: 60, pan: 0.15, holdSec: [30, 60] },
-    { ...PAD_SHAPE, centerNote: 65, pan: -0.6, holdSec: [24, 48] },
-    { ...PAD_SHAPE, centerNote: 70, pan: 0.6, holdSec: [18, 38] },
-    { ...PAD_SHAPE, centerNote: 74, pan: -0.35, holdSec: [12, 26], restSec: [4, 20], minActivity: 0.35 },
-    { ...PAD_SHAPE, centerNote: 67, pan: 0.4, holdSec: [14, 30], restSec: [10, 30], minActivity: 0.7 },
+    { ...PAD_SHAPE, centerNote: 60, pan: 0, holdSec: [30, 60] },
+    { ...PAD_SHAPE, centerNote: 65, pan: -0.5, holdSec: [24, 48] },
+    { ...PAD_SHAPE, centerNote: 70, pan: 0.5, holdSec: [18, 38] },
+    { ...PAD_SHAPE, centerNote: 74, pan: -0.5, holdSec: [12, 26], restSec: [4, 20], minActivity: 0.35 },
+    { ...PAD_SHAPE, centerNote: 67, pan: 0.5, holdSec: [14, 30], restSec: [10, 30], minActivity: 0.7 },
 ];
 
 const GLOW_SHAPE = { strength: [0.55, 1], fadeSec: [5, 9] } as const;
 const GLOW_SPECS: readonly ChordLineSpec[] = [
     { ...GLOW_SHAPE, centerNote: 79, pan: -0.5, holdSec: [11, 22], restSec: [0, 4] },
-    { ...GLOW_SHAPE, centerNote: 83, pan: 0.7, holdSec: [8, 17], restSec: [8, 26], minActivity: 0.2 },
-    { ...GLOW_SHAPE, centerNote: 86, pan: -0.8, holdSec: [7, 13], restSec: [18, 46], minActivity: 0.55 },
+    { ...GLOW_SHAPE, centerNote: 83, pan: 0.75, holdSec: [8, 17], restSec: [8, 26], minActivity: 0.2 },
+    { ...GLOW_SHAPE, centerNote: 86, pan: 0, holdSec: [7, 13], restSec: [18, 46], minActivity: 0.55 },
 ];
 
 /** Leads one voice through the progression: to a near chord tone that the other voices lack and do not clash with. */

@@ -14,12 +14,6 @@ import { getTapeRate } from "@/audio/soundscape/tapeSpeed";
 import { createRecord } from "@/utils/createRecord";
 import { createSeededRandom, type Random } from "@/utils/random";
 
-/** The time in which a new key, instrument or preset replaces the previous one. */
-export const CROSSFADE_SEC = 3;
-
-/** Attack of a layer that was silent. */
-const ENTRY_FADE_SEC = 1.6;
-
 /** Sustained pitches are replaced when the tape speed slider enters another band of this width. */
 const TAPE_SPEED_BAND_WIDTH = 20;
 
@@ -93,14 +87,14 @@ export function createComposer(seed: number, pieceStartTime: number): Composer {
     }
 
     function replaceLines(layer: LayerId, { mix, startTime }: CompositionWindow): void {
-        const entryFadeSec = voicingIds[layer] === null ? ENTRY_FADE_SEC : CROSSFADE_SEC;
+        const isCrossfade = voicingIds[layer] !== null;
         voicingIds[layer] = getVoicingId(mix, layer);
         ensemble.heldNotes.removeLayer(layer);
         schedule = schedule.filter((entry) => entry.layer !== layer);
         if (voicingIds[layer] !== null) {
             const instrumentId = mix.instrumentIds[layer];
             const random = layerRandoms[layer];
-            const lines = LINE_FACTORIES[layer]({ layer, instrumentId, ensemble, random, entryFadeSec });
+            const lines = LINE_FACTORIES[layer]({ layer, instrumentId, ensemble, random, isCrossfade });
             schedule.push(...lines.map((line) => ({ layer, line, nextTime: startTime })));
         }
     }

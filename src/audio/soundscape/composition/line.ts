@@ -5,6 +5,9 @@ import type { Progression } from "@/audio/soundscape/composition/progression";
 import type { LayerId } from "@/audio/soundscape/mix";
 import type { Random } from "@/utils/random";
 
+/** The time in which a new key, instrument or preset replaces the previous one. */
+export const CROSSFADE_SEC = 3;
+
 export type Range = readonly [minimum: number, maximum: number];
 
 export interface NoteEvent {
@@ -43,8 +46,8 @@ export interface LineContext {
     ensemble: Ensemble;
     /** The layer's own stream, so that nothing another layer does changes its draws. */
     random: Random;
-    /** Attack of a sustained line's first note. */
-    entryFadeSec: number;
+    /** True if the layer's previous notes are fading out as these lines start; false if it was silent. */
+    isCrossfade: boolean;
 }
 
 /** One monophonic part. Given its current time, it returns the note to play, if any, and when to call it again. */

@@ -6,8 +6,10 @@ import { clamp } from "@/utils/math";
 
 const MAX_ONSET_DELAY_SEC = 0.045;
 const PASSING_NOTE_STRENGTH = 0.75;
-const PAN_PER_SEMITONE = 0.03;
-const MAX_PHRASE_PAN = 0.4;
+const MAX_PHRASE_PAN = 0.6;
+
+/** A melody in a new key waits until the previous key has mostly faded. */
+const CROSSFADE_STEP_COUNT = 3;
 
 /** Keeps the other layer from starting a phrase exactly between two notes of this one. */
 const TURN_MARGIN_SEC = 1;
@@ -21,6 +23,8 @@ interface MelodySpec {
     noteRange: Range;
     /** The smallest interval between successive notes, which ring together. */
     minIntervalSemitones: number;
+    /** Melody steps before the first note. */
+    entryStepCount: number;
     /** The mean rest between phrases at zero and at full activity, at full tape speed. */
     restSec: { sparse: number; dense: number };
 }
@@ -29,6 +33,7 @@ const PLUCK_SPEC: MelodySpec = {
     centerNote: 69,
     noteRange: [48, 84],
     minIntervalSemitones: 1,
+    entryStepCount: 1,
     restSec: { sparse: 13, dense: 0.8 },
 };
 
@@ -36,6 +41,7 @@ const BELLS_SPEC: MelodySpec = {
     centerNote: 81,
     noteRange: [60, 93],
     minIntervalSemitones: 2,
+    entryStepCount: 0,
     restSec: { sparse: 22, dense: 6 },
 };
 
@@ -91,8 +97,14 @@ function createMelodyLine(context: LineContext, spec: MelodySpec, entry: Phrase,
     let phrase = beginPhrase(entry);
     let previousNote = 0;
     let restStartTime = 0;
+    let delayStepCount = spec.entryStepCount + (context.isCrossfade ? CROSSFADE_STEP_COUNT : 0);
 
     return (time) => {
+        if (delayStepCount > 0) {
+            delayStepCount--;
+            return { note: null, nextTime: getTimeAfterSteps(time, 1) };
+        }
+
         // The rest is re-evaluated on every step, so that raising density ends it early.
         const restEndTime = restStartTime + phrase.restRatio * getMeanRestSec(ensemble, spec);
         if (phrase.notes.length === 0 && time >= Math.max(restEndTime, ensemble.phraseEndTime)) {
@@ -109,7 +121,7 @@ function createMelodyLine(context: LineContext, spec: MelodySpec, entry: Phrase,
             midiNote,
             startTime: time + random.real(0, MAX_ONSET_DELAY_SEC),
             strength: phrase.strength * random.real(0.8, 1) * (isPassingNote(phraseNote) ? PASSING_NOTE_STRENGTH : 1),
-            pan: phrase.pan + phraseNote.semitones * PAN_PER_SEMITONE,
+            pan: phrase.pan,
             variant: 0,
             sustain: null,
         };

@@ -16,12 +16,12 @@ const SUB_REGISTER: Register = { centerNote: 39, lowestNote: 24 };
 const DRONE_REGISTER: Register = { centerNote: 50, lowestNote: 36 };
 
 const SUB_SPEC: SustainedLineSpec = { pan: 0, strength: [0.8, 1], fadeSec: [6, 9], holdSec: [55, 90] };
-const DRONE_ROOT_SPEC: SustainedLineSpec = { pan: -0.2, strength: [0.8, 1], fadeSec: [8, 12], holdSec: [35, 70] };
+const DRONE_ROOT_SPEC: SustainedLineSpec = { pan: 0, strength: [0.8, 1], fadeSec: [8, 12], holdSec: [35, 70] };
 
 const DRONE_UPPER_SPECS: readonly (SustainedLineSpec & { semitones: number })[] = [
     {
         semitones: PERFECT_FIFTH,
-        pan: 0.55,
+        pan: 0.5,
         strength: [0.5, 0.75],
         fadeSec: [8, 14],
         holdSec: [25, 55],
@@ -29,7 +29,7 @@ const DRONE_UPPER_SPECS: readonly (SustainedLineSpec & { semitones: number })[] 
     },
     {
         semitones: SEMITONES_PER_OCTAVE,
-        pan: -0.65,
+        pan: -0.75,
         strength: [0.3, 0.5],
         fadeSec: [8, 14],
         holdSec: [14, 30],

@@ -1,7 +1,7 @@
-import type { Line, LineContext, Range } from "@/audio/soundscape/composition/line";
+import { CROSSFADE_SEC, type Line, type LineContext, type Range } from "@/audio/soundscape/composition/line";
 
+const ENTRY_FADE_SEC = 1.6;
 const RETRY_INTERVAL_SEC = 1;
-const PAN_JITTER = 0.1;
 
 /** At full activity, rests shrink to this share of restSec. */
 const MIN_REST_RATIO = 0.15;
@@ -26,7 +26,7 @@ export type PitchSelector = (time: number) => { midiNote: number | null; latestR
 export function createSustainedLine(context: LineContext, spec: SustainedLineSpec, selectPitch: PitchSelector): Line {
     const { layer, ensemble, random } = context;
     const drawSeconds = (range: Range): number => random.real(...range) / ensemble.tapeRate;
-    let attackSec = context.entryFadeSec;
+    let attackSec = context.isCrossfade ? CROSSFADE_SEC : ENTRY_FADE_SEC;
 
     return (time) => {
         const pitch = ensemble.activity >= (spec.minActivity ?? 0) ? selectPitch(time) : null;
@@ -44,7 +44,7 @@ export function createSustainedLine(context: LineContext, spec: SustainedLineSpe
             midiNote,
             startTime: time,
             strength: random.real(...spec.strength),
-            pan: spec.pan * random.real(1 - PAN_JITTER, 1 + PAN_JITTER),
+            pan: spec.pan,
             variant: random.real(0, 1),
             sustain: { attackSec, releaseSec, durationSec: endTime - time, loopPosition: random.real(0, 1) },
         };

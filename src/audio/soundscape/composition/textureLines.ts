@@ -3,14 +3,14 @@ import { createSustainedLine, type SustainedLineSpec } from "@/audio/soundscape/
 
 const AMBIENCE_SHAPE = { strength: [0.85, 1], fadeSec: [2.5, 4], holdSec: [10, 17] } as const;
 const AMBIENCE_SPECS: readonly SustainedLineSpec[] = [
-    { ...AMBIENCE_SHAPE, pan: -0.85 },
-    { ...AMBIENCE_SHAPE, pan: 0.85 },
+    { ...AMBIENCE_SHAPE, pan: -1 },
+    { ...AMBIENCE_SHAPE, pan: 1 },
 ];
 
 const TECH_SHAPE = { strength: [0.6, 1], fadeSec: [2, 4], holdSec: [5, 11] } as const;
 const TECH_SPECS: readonly SustainedLineSpec[] = [
-    { ...TECH_SHAPE, pan: -0.7, restSec: [0, 8] },
-    { ...TECH_SHAPE, pan: 0.7, restSec: [4, 22] },
+    { ...TECH_SHAPE, pan: -0.75, restSec: [0, 8] },
+    { ...TECH_SHAPE, pan: 0.75, restSec: [4, 22] },
 ];
 
 /** Each side overlaps segments from random recordings and offsets, so the texture is wide and no loop is heard. */
