@@ -14,8 +14,13 @@ export interface SpelledNote {
     octave: number;
 }
 
+/** Lists the intervals above the root in tonal's notation, such as "3m" for a minor third. */
+export function getScaleIntervals(scaleId: ScaleId): string[] {
+    return ScaleType.get(scaleId.replace("_", " ")).intervals;
+}
+
 function spellScale(tonic: string, scaleId: ScaleId): string[] {
-    const notes = ScaleType.get(scaleId.replace("_", " ")).intervals.map(Note.transposeFrom(tonic));
+    const notes = getScaleIntervals(scaleId).map(Note.transposeFrom(tonic));
     return SIMPLIFIED_SCALE_IDS.includes(scaleId) ? notes.map(Note.simplify) : notes;
 }
 
