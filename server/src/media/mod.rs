@@ -1,34 +1,24 @@
-use std::{path::PathBuf, sync::Arc};
+//! Uploaded images, audio and files: processing, storage and delivery.
+//!
+//! Media is immutable. A changed file is a new upload with a new id, so every URL can be cached forever.
 
-use axum::Router;
-use clap::Args;
-use object_store::{ObjectStore, local::LocalFileSystem};
+mod audio;
+mod cleanup;
+mod descriptor;
+mod image;
+mod mp3;
+mod response;
+mod routes;
+mod store;
+mod upload;
 
-use crate::state::AppState;
-
-#[derive(Args, Clone)]
-pub struct MediaConfig {
-    /// Directory of uploaded files
-    #[arg(long, env, default_value = "data/media")]
-    media_directory: PathBuf,
-}
-
-impl MediaConfig {
-    pub fn from_directory(media_directory: PathBuf) -> Self {
-        Self { media_directory }
-    }
-}
-
-#[derive(Clone)]
-pub struct MediaStore(pub Arc<dyn ObjectStore>);
-
-impl MediaStore {
-    pub(crate) fn new(config: &MediaConfig) -> anyhow::Result<Self> {
-        std::fs::create_dir_all(&config.media_directory)?;
-        Ok(Self(Arc::new(LocalFileSystem::new_with_prefix(&config.media_directory)?)))
-    }
-}
-
-pub(crate) fn create_router() -> Router<AppState> {
-    Router::new()
-}
+pub use cleanup::delete_expired_media;
+pub(crate) use cleanup::delete_unreferenced_media;
+pub use descriptor::{Image, Media, StoredFile, StoredImage, StoredMaster, StoredPreview, find_media};
+pub use response::create_media_response;
+pub(crate) use routes::create_router;
+pub use store::{MediaConfig, MediaStore};
+pub use upload::{
+    FILE_SIZE_LIMIT, IMAGE_SIZE_LIMIT, SizeLimit, cut_preview, store_file, store_image, store_master, store_preview,
+    store_video,
+};

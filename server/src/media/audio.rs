@@ -1,0 +1,120 @@
+use std::{fs::File, ops::Range};
+
+use symphonia::core::{
+    codecs::audio::{AudioDecoder, AudioDecoderOptions},
+    errors::Error,
+    formats::{FormatOptions, FormatReader, TrackType, probe::Hint},
+    io::{MediaSourceStream, MediaSourceStreamOptions},
+    meta::MetadataOptions,
+};
+
+use crate::input::InvalidValue;
+
+pub(super) const PREVIEW_DURATION_SEC: u32 = 30;
+const FADE_IN_SEC: f32 = 1.0;
+const FADE_OUT_SEC: f32 = 3.0;
+
+pub(super) struct AudioClip {
+    pub sample_rate: u32,
+    pub channel_count: u8,
+    pub interleaved_samples: Vec<f32>,
+}
+
+struct AudioReader {
+    format: Box<dyn FormatReader>,
+    decoder: Box<dyn AudioDecoder>,
+    sample_rate: u32,
+    channel_count: u8,
+}
+
+/// Counts the packets, because a header's length is an estimate in some MP3 files and wrong in a truncated file.
+pub(super) fn measure_duration_sec(file: File) -> Result<u32, InvalidValue> {
+    let mut reader = AudioReader::open(file)?;
+    let mut frame_count = 0;
+    while let Some(packet) = reader.format.next_packet().map_err(describe_read_error)? {
+        frame_count += packet.dur.get();
+    }
+    match (frame_count as f64 / f64::from(reader.sample_rate)).round() as u32 {
+        0 => Err(InvalidValue::new("This track is shorter than a second.")),
+        duration_sec => Ok(duration_sec),
+    }
+}
+
+/// Decodes `PREVIEW_DURATION_SEC` from `start_sec`, or up to the end of a shorter track, and fades both ends.
+pub(super) fn decode_preview(file: File, start_sec: u32) -> Result<AudioClip, InvalidValue> {
+    let mut reader = AudioReader::open(file)?;
+    let AudioReader { sample_rate, channel_count, .. } = reader;
+    let [start_frame, end_frame] =
+        [start_sec, start_sec + PREVIEW_DURATION_SEC].map(|seconds| u64::from(seconds) * u64::from(sample_rate));
+    let interleaved_samples = reader.decode_frames(start_frame..end_frame).map_err(describe_read_error)?;
+    let mut clip = AudioClip { sample_rate, channel_count, interleaved_samples };
+    apply_fades(&mut clip);
+    Ok(clip)
+}
+
+impl AudioReader {
+    fn open(file: File) -> Result<Self, InvalidValue> {
+        let reader = Self::probe_format(file).ok_or_else(|| {
+            InvalidValue::new("This can’t be read as audio. Export it as standard WAV (not RF64), AIFF, FLAC or MP3.")
+        })?;
+        match reader.channel_count {
+            1 | 2 => Ok(reader),
+            count => Err(InvalidValue::new(format!("This track has {count} channels. Export it in mono or stereo."))),
+        }
+    }
+
+    fn probe_format(file: File) -> Option<Self> {
+        let source = MediaSourceStream::new(Box::new(file), MediaSourceStreamOptions::default());
+        let format = symphonia::default::get_probe()
+            .probe(&Hint::new(), source, FormatOptions::default(), MetadataOptions::default())
+            .ok()?;
+        let parameters = format.default_track(TrackType::Audio)?.codec_params.as_ref()?.audio()?;
+        let decoder =
+            symphonia::default::get_codecs().make_audio_decoder(parameters, &AudioDecoderOptions::default()).ok()?;
+        let sample_rate = parameters.sample_rate.filter(|rate| *rate > 0)?;
+        let channel_count = parameters.channels.as_ref()?.count().try_into().ok()?;
+        Some(Self { format, decoder, sample_rate, channel_count })
+    }
+
+    fn decode_frames(&mut self, frames: Range<u64>) -> Result<Vec<f32>, Error> {
+        // An MP3 frame depends on earlier frames, so decoding starts one second ahead of the range.
+        let preroll_frame_index = frames.start.saturating_sub(self.sample_rate.into());
+        let mut samples = Vec::new();
+        let mut packet_samples: Vec<f32> = Vec::new();
+        let mut frame_index = 0;
+        while frame_index < frames.end
+            && let Some(packet) = self.format.next_packet()?
+        {
+            if frame_index + packet.dur.get() >= preroll_frame_index {
+                self.decoder.decode(&packet)?.copy_to_vec_interleaved(&mut packet_samples);
+                let [start_index, end_index] = [frames.start, frames.end].map(|bound| {
+                    let frame_offset = bound.saturating_sub(frame_index) as usize;
+                    (frame_offset * usize::from(self.channel_count)).min(packet_samples.len())
+                });
+                samples.extend_from_slice(&packet_samples[start_index..end_index]);
+            }
+            frame_index += packet.dur.get();
+        }
+        Ok(samples)
+    }
+}
+
+fn apply_fades(clip: &mut AudioClip) {
+    let frames = clip.interleaved_samples.chunks_exact_mut(clip.channel_count.into());
+    let frame_count = frames.len();
+    let sample_rate = clip.sample_rate as f32;
+    for (frame_index, frame) in frames.enumerate() {
+        let fade_in_gain = frame_index as f32 / (FADE_IN_SEC * sample_rate);
+        let fade_out_gain = (frame_count - 1 - frame_index) as f32 / (FADE_OUT_SEC * sample_rate);
+        let gain = fade_in_gain.min(fade_out_gain).min(1.0);
+        for sample in frame {
+            // A floating-point WAV file can hold any value, and LAME aborts the process on one that is not finite.
+            *sample = if sample.is_finite() { sample.clamp(-1.0, 1.0) * gain } else { 0.0 };
+        }
+    }
+}
+
+fn describe_read_error(error: Error) -> InvalidValue {
+    tracing::info!(%error, "cannot decode uploaded audio");
+    InvalidValue::new("This audio file is damaged or incomplete. Export it again.")
+}
