@@ -1,4 +1,5 @@
 const { TestEnvironment } = require("jest-environment-node");
+require("../scripts/render/singleWorkerThread");
 
 /** node-web-audio-api checks arguments with instanceof, so the sandbox shares the host's typed arrays. */
 module.exports = class AudioEnvironment extends TestEnvironment {
