@@ -2,6 +2,7 @@ import { startCoachingSystem } from "@/systems/coaching/startCoachingSystem";
 import { startConnectionSystem } from "@/systems/connection/startConnectionSystem";
 import { startContentSystem } from "@/systems/content/startContentSystem";
 import { startPlaybackSystem } from "@/systems/playback/startPlaybackSystem";
+import { startTimeSystem } from "@/systems/time/startTimeSystem";
 import { startToolkitSystem } from "@/systems/toolkit/startToolkitSystem";
 import { combineDisposers, type Disposer } from "@/utils/disposers";
 
@@ -11,6 +12,7 @@ export function startSystems(): Disposer {
         startPlaybackSystem(),
         startToolkitSystem(),
         startConnectionSystem(),
+        startTimeSystem(),
         startContentSystem(),
         startCoachingSystem(),
     ]);

@@ -3,7 +3,7 @@ import { LAYER_COLORS } from "@/theme/colors";
 export const RIBBON_COUNT = Object.keys(LAYER_COLORS).length;
 
 /** The ribbons are well apart at this time, which suits a still picture. */
-export const INITIAL_TIME_SEC = 112;
+export const INITIAL_TIME_SEC = 94;
 
 // Tone mapping washes colors out, so they enter the shader more saturated than their tokens.
 const SATURATION_EXPONENT = 1.45;
