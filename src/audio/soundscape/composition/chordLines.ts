@@ -31,9 +31,9 @@ interface ChordLineSpec extends SustainedLineSpec {
 const PAD_SHAPE = { strength: [0.65, 1], fadeSec: [4, 7] } as const;
 const PAD_SPECS: readonly ChordLineSpec[] = [
     { ...PAD_SHAPE, centerNote: 60, pan: 0, holdSec: [30, 60] },
-    { ...PAD_SHAPE, centerNote: 65, pan: -0.5, holdSec: [24, 48] },
-    { ...PAD_SHAPE, centerNote: 70, pan: 0.5, holdSec: [18, 38] },
-    { ...PAD_SHAPE, centerNote: 74, pan: -0.5, holdSec: [12, 26], restSec: [4, 20], minActivity: 0.35 },
+    { ...PAD_SHAPE, centerNote: 64, pan: -0.5, holdSec: [24, 48] },
+    { ...PAD_SHAPE, centerNote: 69, pan: 0.5, holdSec: [18, 38] },
+    { ...PAD_SHAPE, centerNote: 73, pan: -0.5, holdSec: [12, 26], restSec: [4, 20], minActivity: 0.35 },
     { ...PAD_SHAPE, centerNote: 67, pan: 0.5, holdSec: [14, 30], restSec: [10, 30], minActivity: 0.7 },
 ];
 
@@ -48,6 +48,11 @@ const GLOW_SPECS: readonly ChordLineSpec[] = [
 function createVoiceLeader({ layer, ensemble, random }: LineContext, centerNote: number): PitchSelector {
     const { progression, heldNotes } = ensemble;
     let previousNote: number | null = null;
+
+    function isBlocked(midiNote: number, time: number): boolean {
+        const unisons = heldNotes.listSounding(time).filter((held) => held.midiNote === midiNote);
+        return [...unisons, ...heldNotes.listClashing(midiNote, time)].some((held) => held.releaseTime > time);
+    }
 
     function getCost(midiNote: number, centerPitch: number, time: number): number {
         const doubledLayers = heldNotes
@@ -70,7 +75,7 @@ function createVoiceLeader({ layer, ensemble, random }: LineContext, centerNote:
         const [best] = listNearestNotes(centerPitch)
             .filter((note) => Math.abs(note - centerPitch) <= MAX_CENTER_DISTANCE)
             .filter((note) => progression.isChordTone(note, chordTime))
-            .filter((note) => heldNotes.listClashing(note, time).every((held) => held.releaseTime <= time))
+            .filter((note) => !isBlocked(note, time))
             .map((note) => ({ note, cost: getCost(note, centerPitch, time) }))
             .sort((first, second) => first.cost - second.cost);
 

@@ -8,6 +8,11 @@ const MAX_ONSET_DELAY_SEC = 0.045;
 const PASSING_NOTE_STRENGTH = 0.75;
 const MAX_PHRASE_PAN = 0.6;
 
+/** An occasional long rest groups the phrases into sections. */
+const LONG_REST_PROBABILITY = 0.2;
+const LONG_REST_RATIO = 3;
+const MAX_REST_SEC = 25;
+
 /** A melody in a new key waits until the previous key has mostly faded. */
 const CROSSFADE_STEP_COUNT = 3;
 
@@ -25,12 +30,12 @@ interface MelodySpec {
     minIntervalSemitones: number;
     /** Melody steps before the first note. */
     entryStepCount: number;
-    /** The mean rest between phrases at zero and at full activity, at full tape speed. */
+    /** The typical rest between phrases at zero and at full activity, at full tape speed. */
     restSec: { sparse: number; dense: number };
 }
 
 const PLUCK_SPEC: MelodySpec = {
-    centerNote: 69,
+    centerNote: 66,
     noteRange: [48, 84],
     minIntervalSemitones: 1,
     entryStepCount: 1,
@@ -38,11 +43,11 @@ const PLUCK_SPEC: MelodySpec = {
 };
 
 const BELLS_SPEC: MelodySpec = {
-    centerNote: 81,
-    noteRange: [60, 93],
+    centerNote: 78,
+    noteRange: [60, 91],
     minIntervalSemitones: 2,
     entryStepCount: 0,
-    restSec: { sparse: 22, dense: 6 },
+    restSec: { sparse: 19, dense: 6 },
 };
 
 /** Transposes by the root and the tape rate, then quantizes: a passing note to the scale, any other to the chord. */
@@ -72,8 +77,9 @@ function isPassingNote(note: PhraseNote): boolean {
     return note.stepCount === 1;
 }
 
-function getMeanRestSec({ activity, tapeRate }: Ensemble, { restSec }: MelodySpec): number {
-    return (restSec.sparse * (restSec.dense / restSec.sparse) ** activity) / tapeRate;
+function getRestSec({ activity, tapeRate }: Ensemble, { restSec }: MelodySpec, restRatio: number): number {
+    const typicalSec = restSec.sparse * (restSec.dense / restSec.sparse) ** activity;
+    return Math.min(restRatio * typicalSec, MAX_REST_SEC) / tapeRate;
 }
 
 function createMelodyLine(context: LineContext, spec: MelodySpec, entry: Phrase, composeNext: () => Phrase): Line {
@@ -85,7 +91,7 @@ function createMelodyLine(context: LineContext, spec: MelodySpec, entry: Phrase,
             notes: [...phrase],
             strength: random.real(0.65, 1),
             pan: random.real(-MAX_PHRASE_PAN, MAX_PHRASE_PAN),
-            restRatio: random.real(0.5, 1.5),
+            restRatio: random.real(0.5, 1.5) * (random.bool(LONG_REST_PROBABILITY) ? LONG_REST_RATIO : 1),
         };
     }
 
@@ -106,7 +112,7 @@ function createMelodyLine(context: LineContext, spec: MelodySpec, entry: Phrase,
         }
 
         // The rest is re-evaluated on every step, so that raising density ends it early.
-        const restEndTime = restStartTime + phrase.restRatio * getMeanRestSec(ensemble, spec);
+        const restEndTime = restStartTime + getRestSec(ensemble, spec, phrase.restRatio);
         if (phrase.notes.length === 0 && time >= Math.max(restEndTime, ensemble.phraseEndTime)) {
             phrase = beginPhrase(composeNext());
         }
