@@ -2,11 +2,12 @@ import path from "node:path";
 import type { AudioContext, GainNode } from "react-native-audio-api";
 import type { DecodedBank } from "@/audio/graph/decodedBank";
 import { SAMPLE_RATE } from "@/audio/sampleRate";
+import type { StereoBlock } from "@/audio/wav/wavFormat";
 import { loadBank } from "./loadBank";
-import { type GraphBuilder, type StereoSamples, TICK_FRAME_COUNT } from "./renderer";
+import { type GraphBuilder, TICK_FRAME_COUNT } from "./renderer";
 
 interface SteppedContext extends AudioContext {
-    renderFrames(frameCount: number): StereoSamples;
+    renderFrames(frameCount: number): StereoBlock;
 }
 
 /** The C++ engine of react-native-audio-api, built as a Node addon. */
@@ -20,7 +21,7 @@ export interface NativeAudio {
 
 export interface NativeRender {
     /** Renders whole ticks that cover durationSec, and passes the samples of each to onSamples. */
-    advance(durationSec: number, onSamples?: (samples: StereoSamples, frameOffset: number) => void): void;
+    advance(durationSec: number, onSamples?: (samples: StereoBlock, frameOffset: number) => void): void;
     close(): Promise<void>;
 }
 
@@ -54,7 +55,7 @@ export async function renderNative(
     nativeAudio: NativeAudio,
     durationSec: number,
     buildGraph: GraphBuilder,
-): Promise<StereoSamples> {
+): Promise<StereoBlock> {
     const frameCount = Math.round(durationSec * SAMPLE_RATE);
     const output = { left: new Float32Array(frameCount), right: new Float32Array(frameCount) };
     const render = startNativeRender(nativeAudio, buildGraph);

@@ -3,8 +3,9 @@ import { GainNode, OfflineAudioContext } from "node-web-audio-api";
 import { type AudioEnvironment, TICK_INTERVAL_SEC } from "@/audio/graph/audioEnvironment";
 import type { DecodedBank } from "@/audio/graph/decodedBank";
 import { SAMPLE_RATE } from "@/audio/sampleRate";
+import type { StereoBlock } from "@/audio/wav/wavFormat";
 import { loadBank } from "./loadBank";
-import { type GraphBuilder, type StereoSamples, TICK_FRAME_COUNT } from "./renderer";
+import { type GraphBuilder, TICK_FRAME_COUNT } from "./renderer";
 
 /** Both libraries implement the Web Audio API, but their classes are nominally distinct types. */
 function createEnvironment(context: OfflineAudioContext): AudioEnvironment {
@@ -33,7 +34,7 @@ async function waitForPendingTask(): Promise<void> {
 }
 
 /** Renders a graph on node-web-audio-api, pausing for each tick. */
-export async function renderWebAudio(durationSec: number, buildGraph: GraphBuilder): Promise<StereoSamples> {
+export async function renderWebAudio(durationSec: number, buildGraph: GraphBuilder): Promise<StereoBlock> {
     const frameCount = Math.round(durationSec * SAMPLE_RATE);
     const tickCount = Math.ceil(frameCount / TICK_FRAME_COUNT);
     const context = new OfflineAudioContext(2, tickCount * TICK_FRAME_COUNT, SAMPLE_RATE);

@@ -3,10 +3,5 @@ import { SAMPLE_RATE } from "@/audio/sampleRate";
 
 export const TICK_FRAME_COUNT = TICK_INTERVAL_SEC * SAMPLE_RATE;
 
-export interface StereoSamples {
-    left: Float32Array;
-    right: Float32Array;
-}
-
 /** Builds a graph on audio and returns the function to call on each tick. */
 export type GraphBuilder = (audio: AudioEnvironment) => () => void;

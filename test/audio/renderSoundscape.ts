@@ -1,7 +1,7 @@
 import { createSoundscapeEngine, type SoundscapeEngine, type SoundscapeEngineOptions } from "@/audio/soundscape/engine";
 import type { Mix } from "@/audio/soundscape/mix";
+import type { StereoBlock } from "@/audio/wav/wavFormat";
 import { STANDARD_REFERENCE_HZ } from "@/music/pitch";
-import type { StereoSamples } from "../../scripts/render/renderer";
 import { loadTestBank } from "./loadTestBank";
 import { renderSource } from "./renderSource";
 
@@ -11,7 +11,7 @@ export async function renderSoundscape(
     durationSec: number,
     actions: Record<number, (engine: SoundscapeEngine) => void> = {},
     options: Partial<SoundscapeEngineOptions> = {},
-): Promise<StereoSamples> {
+): Promise<StereoBlock> {
     const settings = { bank: await loadTestBank(), mix, seed: 1, referenceHz: STANDARD_REFERENCE_HZ, ...options };
     return renderSource({
         durationSec,

@@ -1,6 +1,6 @@
 import type { GainNode } from "react-native-audio-api";
 import { type AudioEnvironment, createExplicitGain } from "@/audio/graph/audioEnvironment";
-import type { StereoSamples } from "../../scripts/render/renderer";
+import type { StereoBlock } from "@/audio/wav/wavFormat";
 import { renderWebAudio } from "../../scripts/render/renderWebAudio";
 
 interface RenderSourceOptions<Source> {
@@ -16,7 +16,7 @@ export function renderSource<Source extends { tick(): void }>({
     durationSec,
     createSource,
     actions = {},
-}: RenderSourceOptions<Source>): Promise<StereoSamples> {
+}: RenderSourceOptions<Source>): Promise<StereoBlock> {
     return renderWebAudio(durationSec, (audio) => {
         const output = createExplicitGain(audio);
         output.connect(audio.context.destination);

@@ -1,5 +1,5 @@
 import type { AudioNode } from "react-native-audio-api";
-import { type AudioEnvironment, TICK_INTERVAL_SEC } from "@/audio/graph/audioEnvironment";
+import { type AudioEnvironment, LOOK_AHEAD_SEC, TICK_INTERVAL_SEC } from "@/audio/graph/audioEnvironment";
 import type { DecodedBank } from "@/audio/graph/decodedBank";
 import { MIN_RAMP_SEC, SCHEDULING_LEAD_SEC } from "@/audio/graph/paramRamp";
 import { type Animator, createAnimator } from "@/audio/soundscape/animation";
@@ -15,8 +15,6 @@ import { createSeededRandom } from "@/utils/random";
 
 /** Leaves time to copy the buffers of a full chord before its first note starts. */
 const NOTE_LEAD_SEC = 0.1;
-/** A tick may be 0.5 s late before any note is. */
-const LOOK_AHEAD_SEC = 0.85;
 
 const SLIDER_RAMP_SEC = 0.12;
 const STOP_FADE_SEC = 0.6;

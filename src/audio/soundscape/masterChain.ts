@@ -1,5 +1,6 @@
-import type { AudioNode, BaseAudioContext, GainNode } from "react-native-audio-api";
+import type { AudioNode, GainNode } from "react-native-audio-api";
 import { type AudioEnvironment, createExplicitGain } from "@/audio/graph/audioEnvironment";
+import { createLimiter, LIMITER_INPUT_RANGE } from "@/audio/graph/limiter";
 import { createParamRamp, createRampedGain, SCHEDULING_LEAD_SEC } from "@/audio/graph/paramRamp";
 import { type ControlValues, MAX_CONTROL_VALUE } from "@/audio/soundscape/mix";
 
@@ -9,14 +10,6 @@ const TILT_SHELVES = [
     { type: "highshelf", frequencyHz: 1400, gainDb: 10 },
 ] as const;
 
-/** A wave shaper's curve spans inputs from -1 to 1, so the signal is scaled down by this factor first. */
-const LIMITER_INPUT_RANGE = 2;
-const LIMITER_KNEE = 0.55;
-/** -2 dBFS, which leaves 1 dB for peaks between samples. */
-const LIMITER_CEILING = 0.79;
-/** Odd, so that silence maps to exactly 0. */
-const LIMITER_POINT_COUNT = 4097;
-
 const FADE_SEGMENT_COUNT = 12;
 
 export interface MasterChain {
@@ -25,19 +18,6 @@ export interface MasterChain {
     fadeIn(durationSec: number): void;
     fadeOut(durationSec: number): void;
     disconnect(): void;
-}
-
-/** Linear up to the knee, then saturating toward the ceiling. The native engine has no compressor. */
-function createLimiter(context: BaseAudioContext): AudioNode {
-    const saturationRange = LIMITER_CEILING - LIMITER_KNEE;
-    const limiter = context.createWaveShaper();
-    limiter.curve = new Float32Array(LIMITER_POINT_COUNT).map((_, index) => {
-        const input = LIMITER_INPUT_RANGE * ((2 * index) / (LIMITER_POINT_COUNT - 1) - 1);
-        const excess = Math.abs(input) - LIMITER_KNEE;
-        const saturated = LIMITER_KNEE + saturationRange * Math.tanh(excess / saturationRange);
-        return excess <= 0 ? input : Math.sign(input) * saturated;
-    });
-    return limiter;
 }
 
 /** Width, tone, limiter and output fade, in that order. It starts faded out. */
