@@ -13,25 +13,25 @@ const TAPER_DB_PER_STEP = 0.28;
 const TAPER_KNEE_LEVEL = 10;
 
 interface LayerLoudness {
-    /** Integrated loudness of the layer alone at level 100 and density 50. */
-    soloLufs: number;
-    /** The loudness to which each recording is leveled in order to reach soloLufs. */
+    /** The loudness to which each recording is leveled. It sets the balance between layers. */
     voiceLufs: number;
-    /** Rise of the layer's loudness from density 0 to 100. */
+    /** The measured, ungated loudness of the layer alone at level 100 and density 50. */
+    soloLufs: number;
+    /** The measured rise of soloLufs from density 0 to 100. */
     densityRangeDb: number;
 }
 
 export const LAYER_LOUDNESS: Record<LayerId, LayerLoudness> = {
-    sub: { soloLufs: -23, voiceLufs: -22, densityRangeDb: 0 },
-    drone: { soloLufs: -20, voiceLufs: -21, densityRangeDb: 1 },
-    pad: { soloLufs: -18, voiceLufs: -22, densityRangeDb: 2 },
-    glow: { soloLufs: -20, voiceLufs: -21, densityRangeDb: 4 },
-    pluck: { soloLufs: -16, voiceLufs: -10, densityRangeDb: 2 },
-    bells: { soloLufs: -18, voiceLufs: -12, densityRangeDb: 2 },
-    pulse: { soloLufs: -21, voiceLufs: -15, densityRangeDb: 0 },
-    tech: { soloLufs: -22, voiceLufs: -22, densityRangeDb: 2 },
-    field: { soloLufs: -19, voiceLufs: -21, densityRangeDb: 0 },
-    dust: { soloLufs: -25, voiceLufs: -27, densityRangeDb: 0 },
+    sub: { voiceLufs: -22, soloLufs: -22.7, densityRangeDb: 0 },
+    drone: { voiceLufs: -21, soloLufs: -20.1, densityRangeDb: 0.8 },
+    pad: { voiceLufs: -22, soloLufs: -18.7, densityRangeDb: 2 },
+    glow: { voiceLufs: -20, soloLufs: -21.7, densityRangeDb: 4.4 },
+    pluck: { voiceLufs: -8, soloLufs: -18.7, densityRangeDb: 4.9 },
+    bells: { voiceLufs: -10.5, soloLufs: -23.7, densityRangeDb: 5.7 },
+    pulse: { voiceLufs: -15, soloLufs: -21.2, densityRangeDb: 0.3 },
+    tech: { voiceLufs: -20, soloLufs: -22.3, densityRangeDb: 2 },
+    field: { voiceLufs: -21, soloLufs: -19.7, densityRangeDb: 0 },
+    dust: { voiceLufs: -27, soloLufs: -25.8, densityRangeDb: 0 },
 };
 
 /** Maps a layer's level to a gain, by equal decibel steps. */

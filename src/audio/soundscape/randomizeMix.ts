@@ -34,10 +34,10 @@ function drawLevels(random: Random): Record<LayerId, number> {
     const featuredLayers = random.sample(otherLayers, random.integer(2, 5));
     return createRecord(LAYER_IDS, (layer) => {
         if (layer === foundationLayer) {
-            return random.integer(70, 100);
+            return random.integer(75, 100);
         }
         if (featuredLayers.includes(layer)) {
-            return random.integer(40, 75);
+            return random.integer(40, 70);
         }
         return random.bool() ? random.integer(10, 30) : 0;
     });
