@@ -10,12 +10,13 @@ interface Loudness {
     maxMomentaryLufs: number;
 }
 
+const MAX_DECODE_SEC = 180;
 const RAW_FORMAT = ["-f", "f32le", "-ar", String(SAMPLE_RATE), "-ac", "1"];
 
 function runFfmpeg(commandArguments: string[], input?: Signal): Buffer {
     const result = spawnSync("ffmpeg", ["-v", "error", ...commandArguments], { input, maxBuffer: Infinity });
     if (result.error) {
-        throw new Error(`ffmpeg must be installed and on PATH (${result.error.message})`);
+        throw new Error(`ffmpeg did not run; check that it is on PATH (${result.error.message})`);
     }
     if (result.status !== 0) {
         throw new Error(`ffmpeg failed: ${result.stderr.toString().trim().split("\n").at(-1)}`);
@@ -23,9 +24,9 @@ function runFfmpeg(commandArguments: string[], input?: Signal): Buffer {
     return result.stdout;
 }
 
-/** Decodes at most `maxDurationSec` of a file, mixed down to mono and resampled to SAMPLE_RATE. */
-export function decodeAudioFile(filePath: string, maxDurationSec: number): Signal {
-    const bytes = runFfmpeg(["-i", path.resolve(filePath), "-t", String(maxDurationSec), ...RAW_FORMAT, "-"]);
+/** Decodes the first MAX_DECODE_SEC of a file, mixed down to mono and resampled to SAMPLE_RATE. */
+export function decodeAudioFile(filePath: string): Signal {
+    const bytes = runFfmpeg(["-i", path.resolve(filePath), "-t", String(MAX_DECODE_SEC), ...RAW_FORMAT, "-"]);
     return new Float32Array(new Uint8Array(bytes).buffer);
 }
 

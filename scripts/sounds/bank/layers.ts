@@ -1,13 +1,13 @@
 import { type LayerId, PITCHED_LAYER_IDS } from "@/audio/soundscape/mix";
 
-/** The engine repeats a loop end to end, plays a one-shot once, and overlaps random excerpts of a texture. */
-export type RecordingKind = "loop" | "oneShot" | "texture";
+/** The engine loops a sustained note, plays a one-shot once, and overlaps random excerpts of a looped texture. */
+export type RecordingKind = "sustained" | "oneShot" | "texture";
 
 export const RECORDING_KINDS: Record<LayerId, RecordingKind> = {
-    sub: "loop",
-    drone: "loop",
-    pad: "loop",
-    glow: "loop",
+    sub: "sustained",
+    drone: "sustained",
+    pad: "sustained",
+    glow: "sustained",
     pluck: "oneShot",
     bells: "oneShot",
     pulse: "oneShot",

@@ -19,7 +19,7 @@ import {
 
 /** Wind speed relative to its mean: slow gusts with faster turbulence on top. */
 function createWindSpeed({ random, durationSec }: RenderContext): Curve {
-    const getGust = createDrift(random, durationSec, 0.33);
+    const getGust = createDrift(random, durationSec, 0.42);
     const getEddy = createDrift(random, durationSec, 1.3);
     const getTurbulence = createDrift(random, durationSec, 6);
     return (timeSec) => 1 + 0.3 * getGust(timeSec) + 0.08 * getEddy(timeSec) + 0.02 * getTurbulence(timeSec);
@@ -51,12 +51,12 @@ export function renderWind(context: RenderContext): Signal {
     const buffeting = renderNoise(random, durationSec, 45, 170);
     const canopy = renderNoise(random, durationSec, 200, (timeSec) => 850 * getSpeed(timeSec) ** 2);
     const dry = mixStems(
-        [applyGain(buffeting, getSpeed), -6],
-        [applyGain(canopy, getSpeed), 0],
+        [applyGain(buffeting, getSpeed), -9],
+        [applyGain(canopy, getSpeed), -1],
         [renderAeolianTone(290, 6), -4],
         [renderAeolianTone(500, 13), -5],
         [renderAeolianTone(830, 20), -11],
-        [renderLeaves(context, getSpeed), -10],
+        [renderLeaves(context, getSpeed), -8],
     );
     return applyReverb(dry, 1.4, -8);
 }
@@ -103,9 +103,9 @@ function renderChorus(context: RenderContext, call: Call, callerCount: number): 
 /** A meadow on a summer night: a few near crickets, many far ones, frogs at a pond and a light breeze. */
 export function renderNight(context: RenderContext): Signal {
     const getSpeed = createWindSpeed(context);
-    const breeze = renderNoise(context.random, context.durationSec, 80, (timeSec) => 600 * getSpeed(timeSec));
+    const breeze = renderNoise(context.random, context.durationSec, 130, (timeSec) => 600 * getSpeed(timeSec));
     return mixStems(
-        [breeze, 0],
+        [applyGain(breeze, getSpeed), -2],
         [renderLeaves(context, getSpeed), -20],
         [applyReverb(renderChorus(context, TREE_CRICKET, 14), 1.6, 5), -9],
         [applyReverb(renderChorus(context, TREE_CRICKET, 2), 1, -7), -11],

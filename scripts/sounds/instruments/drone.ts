@@ -14,7 +14,7 @@ import { defineNotes, type InstrumentDesign } from "./design";
 const DURATION_SEC_BY_MIDI_NOTE = { 41: 9.5, 52: 8.5 };
 
 const CELLO_BODY: Resonance[] = [
-    [100, 50, 0.8],
+    [100, 50, 0.6],
     [190, 70, 1],
     [370, 110, 1.1],
     [560, 120, 0.7],
@@ -32,7 +32,7 @@ function renderBowed(context: NoteContext): Signal {
         driftCents: 3,
         phaseSpread: 1,
         getHarmonicGain: (harmonic, frequencyHz, timeSec) =>
-            (getResonanceGain(frequencyHz, CELLO_BODY) / harmonic) *
+            (getResonanceGain(frequencyHz, CELLO_BODY) / harmonic ** 0.75) *
             getLowpassGain(frequencyHz, 1500 + 550 * getPressure(timeSec)),
     });
     const dry = mixStems([cellos, 0], [renderBreath(context, 400, 2200), -27]);

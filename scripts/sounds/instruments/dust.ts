@@ -1,3 +1,4 @@
+import { TEXTURE_CROSSFADE_SEC } from "../bank/mastering";
 import type { RenderContext } from "../dsp/context";
 import { applyFilter, applyFlanger } from "../dsp/filters";
 import { createDrift, createSwell } from "../dsp/modulation";
@@ -35,9 +36,9 @@ function renderVinyl(context: RenderContext): Signal {
         );
     const surface = renderNoise(random, durationSec, 220, (timeSec) => 2600 + 900 * getWear(timeSec));
     const groove = mixStems(
-        [applyGain(surface, (timeSec) => 1 + 0.2 * getWear(timeSec)), -2],
-        [renderNoise(random, durationSec, 40, 110), -6],
-        [renderCrackle(420, 1800, 7000), -4],
+        [applyGain(surface, (timeSec) => 1 + 0.2 * getWear(timeSec)), -4],
+        [renderNoise(random, durationSec, 40, 110), -10],
+        [renderCrackle(240, 1800, 7000), -4],
         [renderCrackle(30, 700, 3000), -4],
         [renderScratches(context), -14],
     );
@@ -60,11 +61,11 @@ function renderTape(context: RenderContext): Signal {
     const getReelContact = createSwell(0, 0.35, 1.1);
 
     const noise = renderNoise(random, durationSec, 450, (timeSec) => 6500 * getContact(timeSec));
-    const hiss = applyFlanger(noise, (timeSec) => 0.00011 * 2 ** getAzimuth(timeSec), 0.55);
+    const hiss = applyFlanger(noise, (timeSec) => 0.00008 * 1.4 ** getAzimuth(timeSec), 0.5);
     const flange = applyFilter(renderNoise(random, durationSec, 200, 1500), "bandpass", 520, 2.5);
     const playback = mixStems(
         [applyGain(hiss, (timeSec) => getContact(timeSec) * (1 + 0.1 * getFlutter(timeSec))), 0],
-        [renderNoise(random, durationSec, 55, 160), -6],
+        [renderNoise(random, durationSec, 55, 160), -9],
         [applyGain(flange, (timeSec) => getReelContact(timeSec % reelSec)), -9],
         [scatterParticles(context, 70, () => renderTick(random, 150, 700, 3)), -9],
         [
@@ -80,6 +81,10 @@ function renderTape(context: RenderContext): Signal {
 }
 
 export const DUST_DESIGNS: InstrumentDesign[] = [
-    { id: "vinyl", label: "Vinyl", recordings: defineVariations(2, 13, renderVinyl) },
-    { id: "tape", label: "Tape", recordings: defineVariations(2, 12, renderTape) },
+    {
+        id: "vinyl",
+        label: "Vinyl",
+        recordings: defineVariations(2, 8 * REVOLUTION_SEC + TEXTURE_CROSSFADE_SEC, renderVinyl),
+    },
+    { id: "tape", label: "Tape", recordings: defineVariations(2, 13.5, renderTape) },
 ];

@@ -22,7 +22,7 @@ function applyRolloff(harmonicGains: number[], frequencyHz: number): number[] {
 function renderGlass(context: NoteContext): Signal {
     const { random, durationSec, frequencyHz } = context;
     const bowl = renderPadSynth(context, {
-        harmonicGains: applyRolloff([1, 0.3, 0.15, 0.08, 0, 0.025], frequencyHz),
+        harmonicGains: applyRolloff([1, 0.4, 0.22, 0.13, 0, 0.04], frequencyHz),
         bandwidthCents: 1.6,
         swellDepth: 0.9,
     });
@@ -43,12 +43,12 @@ function renderShimmer(context: NoteContext): Signal {
         swellDepth: 0.6,
     });
     const clouds = [2, 3, 4].map((playbackRate): Stem => {
-        const cloud = renderGrainCloud(random, source, { playbackRate, grainSec: 1.3 / playbackRate, grainRateHz: 7 });
+        const cloud = renderGrainCloud(random, source, { playbackRate, grainSec: 1.3 / playbackRate, grainRateHz: 5 });
         const rolloffDb = 20 * Math.log10(getLowpassGain(playbackRate * frequencyHz, ROLLOFF_HZ));
-        return [cloud, (playbackRate === 2 ? 0 : -8) + rolloffDb];
+        return [cloud, (playbackRate === 2 ? 0 : -4) + rolloffDb];
     });
     const halo = processLoop(mixStems(...clouds), (signal) => applyReverb(signal, 3, -2));
-    const haloDb = -3 - 4 * Math.log2(frequencyHz / 400);
+    const haloDb = -1 - 4 * Math.log2(frequencyHz / 400);
     return mixStems([source, 0], [halo, haloDb]);
 }
 

@@ -12,13 +12,13 @@ import { defineNotes, type InstrumentDesign } from "./design";
 const DURATION_SEC_BY_MIDI_NOTE = { 51: 8.6, 61: 8, 71: 7.4 };
 
 const VIOLA_BODY: Resonance[] = [
-    [220, 140, 1],
-    [430, 130, 0.9],
+    [220, 140, 0.6],
+    [430, 130, 0.55],
     [720, 150, 0.5],
-    [1100, 180, 0.6],
-    [1650, 200, 0.5],
-    [2150, 220, 0.55],
-    [2800, 400, 0.45],
+    [1050, 180, 0.8],
+    [1600, 200, 0.7],
+    [2150, 220, 0.8],
+    [2800, 400, 0.7],
 ];
 
 /** A muted string section in a hall. */
@@ -30,7 +30,7 @@ function renderStrings(context: NoteContext): Signal {
         driftCents: 4,
         phaseSpread: 1,
         getHarmonicGain: (harmonic, frequencyHz, timeSec) =>
-            (getResonanceGain(frequencyHz, VIOLA_BODY) / harmonic) *
+            (getResonanceGain(frequencyHz, VIOLA_BODY) / harmonic ** 0.8) *
             getLowpassGain(frequencyHz, 2300 + 700 * getPressure(timeSec)),
     });
     const dry = mixStems([section, 0], [renderBreath(context, 900, 3500), -31]);
@@ -38,16 +38,16 @@ function renderStrings(context: NoteContext): Signal {
 }
 
 const OO_FORMANTS: Resonance[] = [
-    [330, 170, 1],
-    [720, 130, 0.3],
-    [2600, 220, 0.05],
+    [330, 170, 0.75],
+    [760, 150, 0.45],
+    [2600, 220, 0.1],
 ];
 const AH_FORMANTS: Resonance[] = [
-    [250, 250, 0.55],
-    [660, 150, 1],
-    [1050, 150, 0.65],
-    [2750, 220, 0.22],
-    [3300, 260, 0.12],
+    [250, 250, 0.2],
+    [620, 170, 1],
+    [1050, 180, 1],
+    [2800, 280, 0.5],
+    [3350, 300, 0.3],
 ];
 
 /** A wordless choir whose vowel drifts between "oo" and "ah". */
@@ -59,11 +59,11 @@ function renderChoir(context: NoteContext): Signal {
         driftCents: 7,
         phaseSpread: 1,
         getHarmonicGain: (harmonic, frequencyHz, timeSec) => {
-            const openness = clamp(0.45 + 0.4 * getVowel(timeSec), 0, 1);
+            const openness = clamp(0.55 + 0.35 * getVowel(timeSec), 0, 1);
             const formantGain =
                 (1 - openness) * getResonanceGain(frequencyHz, OO_FORMANTS) +
                 openness * getResonanceGain(frequencyHz, AH_FORMANTS);
-            return (formantGain * getLowpassGain(frequencyHz, 3200)) / harmonic;
+            return (formantGain * getLowpassGain(frequencyHz, 3200)) / harmonic ** 0.75;
         },
     });
     const dry = mixStems(
@@ -88,7 +88,7 @@ function renderAnalog(context: NoteContext): Signal {
             const pulseGain = Math.sin(Math.PI * harmonic * (0.36 + 0.1 * getWidth(timeSec)));
             const cutoffHz = centerCutoffHz * (1 + 0.45 * getSweep(timeSec));
             const filterGain = getLowpassGain(frequencyHz, cutoffHz, 1.7) * getLowpassGain(frequencyHz, 1.5 * cutoffHz);
-            return ((1 + 0.6 * pulseGain) / harmonic) * filterGain;
+            return ((1 + 0.6 * pulseGain) / harmonic ** 0.85) * filterGain;
         },
     });
     return softClip(oscillators, 16);

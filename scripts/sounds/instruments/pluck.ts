@@ -15,7 +15,7 @@ function renderFingerPluck({ durationSec, frequencyHz }: NoteContext): Signal {
     const periodSec = 1 / frequencyHz;
     const waveform = new Float32Array(getFrameCount(2 * periodSec));
     for (let harmonic = 1; harmonic * frequencyHz < 7000; harmonic++) {
-        const gain = Math.sin(Math.PI * harmonic * PLUCK_POSITION) / harmonic ** 1.55;
+        const gain = Math.sin(Math.PI * harmonic * PLUCK_POSITION) / harmonic ** 1.4;
         addDampedSine(waveform, harmonic * frequencyHz, gain * getLowpassGain(harmonic * frequencyHz, 2600), Infinity);
     }
     const excitation = new Float32Array(getFrameCount(durationSec));
@@ -33,11 +33,11 @@ function renderHarp(context: NoteContext): Signal {
             trebleDecaySec,
         });
     const pluck = renderFingerPluck(context);
-    const string = mixStems([renderString(pluck, 1.0004, 0.45, 0.6), 0], [renderString(pluck, 0.9997, 1.5, 1.3), 0]);
+    const string = mixStems([renderString(pluck, 1.0004, 0.5, 0.8), -3], [renderString(pluck, 0.9997, 1.7, 2.2), 0]);
     const dry = mixStems(
         [string, 0],
-        [renderString(string, 2.002, 1.2, 2), -23],
-        [renderString(string, 2.997, 1.1, 2), -29],
+        [renderString(string, 2.002, 1.4, 3), -20],
+        [renderString(string, 2.997, 1.3, 3), -26],
         [renderImpact(context, 130, 900, 0.22), -24],
     );
     return applyReverb(dry, 1.2, -17);
@@ -48,18 +48,18 @@ function createPianoModes({ random, frequencyHz }: NoteContext): Mode[] {
     const inharmonicity = 0.00022 * (frequencyHz / 220);
     return Array.from({ length: Math.floor(5000 / frequencyHz) }, (_, index) => index + 1).flatMap((harmonic) => {
         const ratio = harmonic * Math.sqrt((1 + inharmonicity * harmonic ** 2) / (1 + inharmonicity));
-        const gain = (Math.sin(Math.PI * harmonic * HAMMER_POSITION) / harmonic ** 1.6) * random.real(0.85, 1.15);
-        const decayRatio = 1.7 / (1 + 0.28 * (harmonic - 1));
+        const gain = (Math.sin(Math.PI * harmonic * HAMMER_POSITION) / harmonic ** 1.4) * random.real(0.85, 1.15);
+        const decayRatio = 1.9 / (1 + 0.2 * (harmonic - 1));
         return [
             { ratio, gain, decayRatio: 0.2 * decayRatio },
-            { ratio, gain: 0.6 * gain, decayRatio, beatHz: 0.0011 * ratio * frequencyHz },
+            { ratio, gain: 0.8 * gain, decayRatio, beatHz: 0.0011 * ratio * frequencyHz },
         ];
     });
 }
 
 /** An upright piano with felt between hammers and strings, heard closely enough to include the key and the action. */
 function renderFelt(context: NoteContext): Signal {
-    const strings = renderModes(context, createPianoModes(context), 620 + 1.1 * context.frequencyHz);
+    const strings = renderModes(context, createPianoModes(context), 700 + 1.3 * context.frequencyHz);
     const dry = mixStems(
         [applyFades(strings, 0.005, 0.005), 0],
         [renderImpact(context, 70, 420, 0.25), -20],
@@ -70,10 +70,10 @@ function renderFelt(context: NoteContext): Signal {
 
 const KALIMBA_MODES: Mode[] = [
     { ratio: 1, gain: 1, decayRatio: 0.4 },
-    { ratio: 1, gain: 0.6, decayRatio: 1.3, beatHz: 1.1 },
-    { ratio: 2, gain: 0.14, decayRatio: 0.5, beatHz: 2.2 },
-    { ratio: 3, gain: 0.06, decayRatio: 0.25 },
-    { ratio: 6.02, gain: 0.42, decayRatio: 0.13 },
+    { ratio: 1, gain: 0.9, decayRatio: 1.5, beatHz: 1.1 },
+    { ratio: 2, gain: 0.5, decayRatio: 0.8, beatHz: 2.2 },
+    { ratio: 3, gain: 0.18, decayRatio: 0.4 },
+    { ratio: 6.02, gain: 0.5, decayRatio: 0.15 },
     { ratio: 16.6, gain: 0.16, decayRatio: 0.025 },
 ];
 

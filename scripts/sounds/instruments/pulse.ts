@@ -29,21 +29,21 @@ function renderHeartbeat(context: RenderContext): Signal {
         const sound = mixStems(
             [renderThump(durationSec, startHz * random.real(0.94, 1.06), decaySec), 0],
             [renderImpact(context, 130, 300, 0.6 * decaySec), -7],
-            [renderImpact(context, 320, 620, 0.4 * decaySec), -7],
+            [renderImpact(context, 320, 620, 0.45 * decaySec), -5],
         );
-        return applyFades(sound, 0.006, 0.25);
+        return applyFades(sound, 0.01, 0.25);
     };
-    const beat = renderHeartSound(115, 0.32);
-    addSignal(beat, renderHeartSound(140, 0.22), getFrameCount(random.real(0.22, 0.235)), 0.4);
+    const beat = renderHeartSound(115, 0.45);
+    addSignal(beat, renderHeartSound(140, 0.32), getFrameCount(random.real(0.22, 0.235)), 0.4);
     return beat;
 }
 
 /** A wool mallet on a damped log drum. */
 function renderMallet(context: RenderContext): Signal {
     const dry = mixStems(
-        [renderImpact(context, 260, 760, 0.17), 0],
-        [renderThump(context.durationSec, context.random.real(190, 220), 0.2), -3],
-        [renderImpact(context, 800, 2000, 0.05), -15],
+        [renderImpact(context, 280, 760, 0.32), 0],
+        [renderThump(context.durationSec, context.random.real(190, 220), 0.3), -3],
+        [renderImpact(context, 800, 2000, 0.08), -17],
     );
     return applyReverb(dry, 0.5, -15);
 }

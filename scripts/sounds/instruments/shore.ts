@@ -1,3 +1,4 @@
+import { TEXTURE_CROSSFADE_SEC } from "../bank/mastering";
 import type { RenderContext } from "../dsp/context";
 import { applyFilter } from "../dsp/filters";
 import { createDrift, createSwell } from "../dsp/modulation";
@@ -19,15 +20,20 @@ const BREAK: WavePhase = [-0.9, 0.6, 4.2];
 const FOAM: WavePhase = [0, 2, 6];
 const BACKWASH: WavePhase = [2.2, 4.6, 7.6];
 
-/** Starts before the recording and ends after it, so that no excerpt is without waves. */
+/** Two waves, repeated one loop earlier and later so that their rhythm continues across the loop point. */
 function scheduleWaves({ random, durationSec }: RenderContext): Wave[] {
-    const waves: Wave[] = [];
-    for (let breakSec = random.real(-6, -3.5); breakSec < durationSec + 4; breakSec += random.real(6.8, 9.2)) {
-        waves.push({ breakSec, height: random.real(0.75, 1) });
-        // The same crest breaks a moment later farther along the beach.
-        waves.push({ breakSec: breakSec + random.real(0.9, 1.8), height: random.real(0.15, 0.35) });
-    }
-    return waves;
+    const loopSec = durationSec - TEXTURE_CROSSFADE_SEC;
+    const waves = [0.2, 0.7].flatMap((loopFraction) => {
+        const breakSec = loopFraction * loopSec + random.real(-0.8, 0.8);
+        return [
+            { breakSec, height: random.real(0.8, 1) },
+            // The same crest breaks a moment later farther along the beach.
+            { breakSec: breakSec + random.real(0.9, 1.8), height: random.real(0.15, 0.35) },
+        ];
+    });
+    return [-loopSec, 0, loopSec].flatMap((offsetSec) =>
+        waves.map((wave) => ({ ...wave, breakSec: wave.breakSec + offsetSec })),
+    );
 }
 
 function createPhaseCurve(waves: Wave[], [startSec, peakSec, endSec]: WavePhase): Curve {
@@ -53,12 +59,12 @@ export function renderShore(context: RenderContext): Signal {
     const swell = renderNoise(random, durationSec, 55, (timeSec) => 170 + 380 * getSwell(timeSec));
     const breaker = renderNoise(random, durationSec, 240, (timeSec) => 600 + 2600 * getBreak(timeSec));
     const dry = mixStems(
-        [distantSurf, -7],
+        [distantSurf, -6],
         [applyGain(swell, getSwell), -3],
         [applyGain(breaker, (timeSec) => getBreak(timeSec) * (1 + 0.22 * getTurbulence(timeSec))), -1],
         [renderParticles(getBreak, 900, () => renderBubble(random, 280, 1700)), -7],
         [renderParticles(getFoam, 3500, () => renderBubble(random, 1600, 8000)), -8],
-        [renderParticles(getBackwash, 420, () => renderTick(random, 900, 3600, 22)), -10],
+        [renderParticles(getBackwash, 260, () => renderTick(random, 900, 3600, 22)), -9],
         [renderParticles(getBackwash, 130, () => renderBubble(random, 500, 2200)), -14],
     );
     return applyFilter(softClip(applyReverb(dry, 1, -9), 18), "lowpass", 8000);

@@ -22,10 +22,10 @@ function renderDeep({ random, durationSec, frequencyHz }: NoteContext): Signal {
     const getDrive = createDrift(random, durationSec, 0.5);
     const getBias = createDrift(random, durationSec, 0.7);
     const saturated = renderSignal(durationSec, (timeSec) => {
-        const input = Math.sin(TWO_PI * frequencyHz * timeSec) + 0.3 + 0.08 * getBias(timeSec);
-        return Math.tanh((4 + 1.5 * getDrive(timeSec)) * input);
+        const input = Math.sin(TWO_PI * frequencyHz * timeSec) + 0.31 + 0.08 * getBias(timeSec);
+        return Math.tanh((6 + 2.5 * getDrive(timeSec)) * input);
     });
-    return processLoop(saturated, (signal) => limitBand(signal, 15, 6 * frequencyHz));
+    return processLoop(saturated, (signal) => limitBand(signal, 15, 8 * frequencyHz));
 }
 
 export const SUB_DESIGNS: InstrumentDesign[] = [

@@ -123,10 +123,10 @@ function renderData(context: RenderContext): Signal {
         [scatterParticles(context, getSeekRateHz, () => renderTick(random, 1200, 3600, 5)), -14],
         [applyFlanger(fanNoise, (timeSec) => 0.003 * 2 ** getFanDelay(timeSec), 0.8), -7],
     );
-    return softClip(applyReverb(dry, 1.8, -4), 17);
+    return applyFilter(softClip(applyReverb(dry, 1.8, -3), 16), "lowpass", 4500);
 }
 
 export const TECH_DESIGNS: InstrumentDesign[] = [
-    { id: "radio", label: "Shortwave", recordings: defineVariations(2, 14, renderRadio) },
-    { id: "data", label: "Data", recordings: defineVariations(2, 12, renderData) },
+    { id: "radio", label: "Shortwave", recordings: defineVariations(2, 16.5, renderRadio) },
+    { id: "data", label: "Data", recordings: defineVariations(2, 14.5, renderData) },
 ];

@@ -4,7 +4,7 @@ import { createDrift } from "../dsp/modulation";
 import { renderNoise } from "../dsp/noise";
 import { renderBubble, renderTick, scatterParticles } from "../dsp/particles";
 import { applyReverb } from "../dsp/reverb";
-import { addSignal, type Curve, getFrameCount, mixStems, type Signal, softClip } from "../dsp/signal";
+import { addSignal, applyGain, type Curve, getFrameCount, mixStems, type Signal, softClip } from "../dsp/signal";
 
 /** Water that collects on an edge and falls into a puddle about every `intervalSec`. */
 function renderDrips({ random, durationSec }: RenderContext, intervalSec: number, centerHz: number): Signal {
@@ -24,20 +24,30 @@ export function renderRain(context: RenderContext): Signal {
     const renderDrops = (rateHz: number, renderDrop: () => Signal): Signal =>
         scatterParticles(context, (timeSec) => rateHz * getIntensity(timeSec), renderDrop);
 
-    const distantWash = renderNoise(random, durationSec, 140, (timeSec) => 1700 * getIntensity(timeSec));
-    const distantFoliage = renderDrops(4500, () => renderTick(random, 900, 8000, 5));
-    const nearLeaves = renderDrops(130, () => renderTick(random, 1100, 5200, 7));
-    const roof = renderDrops(90, () => renderTick(random, 240, 900, 8));
-    const puddles = renderDrops(30, () => renderBubble(random, 1300, 5000));
+    const distantWash = renderNoise(random, durationSec, 200, (timeSec) => 1700 * getIntensity(timeSec));
+    const distantFoliage = renderDrops(2200, () => renderTick(random, 900, 8000, 5));
+    const nearLeaves = renderDrops(85, () => renderTick(random, 1100, 5200, 7));
+    const roof = renderDrops(55, () => renderTick(random, 240, 900, 8));
+    const puddles = renderDrops(20, () => renderBubble(random, 1300, 5000));
     const far = applyReverb(mixStems([distantWash, 0], [distantFoliage, 0]), 0.9, -2);
     const near = mixStems(
         [nearLeaves, 0],
         [roof, -1],
         [puddles, -7],
-        [renderDrips(context, 0.9, 1150), -14],
-        [renderDrips(context, 1.7, 720), -15],
+        [renderDrips(context, 0.9, 1150), -12],
+        [renderDrips(context, 1.7, 720), -13],
     );
-    return applyFilter(softClip(mixStems([far, 0], [applyReverb(near, 0.5, -9), -2.5]), 18), "lowpass", 8500);
+    return applyFilter(
+        softClip(
+            mixStems(
+                [applyGain(far, (timeSec) => Math.sqrt(getIntensity(timeSec))), 0],
+                [applyReverb(near, 0.5, -11), 0],
+            ),
+            20,
+        ),
+        "lowpass",
+        8500,
+    );
 }
 
 /** One place where the current folds air under: bubbles of similar size, released in bursts. */
@@ -45,7 +55,7 @@ function renderEddy(context: RenderContext, centerHz: number, rateHz: number): S
     const getSurge = createDrift(context.random, context.durationSec, context.random.real(5, 10));
     return scatterParticles(
         context,
-        (timeSec) => rateHz * Math.exp(2.6 * getSurge(timeSec)),
+        (timeSec) => rateHz * Math.exp(2.2 * getSurge(timeSec)),
         () => renderBubble(context.random, centerHz / 1.5, centerHz * 1.5),
     );
 }
