@@ -6,7 +6,7 @@ const BYTES_PER_SAMPLE = 3;
 const FULL_SCALE = 2 ** 23;
 
 export const BYTES_PER_FRAME = CHANNEL_COUNT * BYTES_PER_SAMPLE;
-export const WAV_HEADER_BYTE_COUNT = 44;
+const WAV_HEADER_BYTE_COUNT = 44;
 
 /** Both channels have the same length. */
 export interface StereoBlock {
@@ -14,15 +14,24 @@ export interface StereoBlock {
     right: Float32Array;
 }
 
+/** Returns the size of a file of frameCount frames, which is also the offset of the frame with that index. */
+export function getWavByteCount(frameCount: number): number {
+    return WAV_HEADER_BYTE_COUNT + frameCount * BYTES_PER_FRAME;
+}
+
+/** Counts the complete frames in a file of byteCount bytes. */
+export function getWavFrameCount(byteCount: number): number {
+    return Math.max(0, Math.floor((byteCount - WAV_HEADER_BYTE_COUNT) / BYTES_PER_FRAME));
+}
+
 /** Returns the header of a 24-bit 48 kHz stereo file. */
 export function createWavHeader(frameCount: number): Uint8Array<ArrayBuffer> {
     const header = new Uint8Array(WAV_HEADER_BYTE_COUNT);
     const view = new DataView(header.buffer);
     const textEncoder = new TextEncoder();
-    const dataByteCount = frameCount * BYTES_PER_FRAME;
 
     header.set(textEncoder.encode("RIFF"), 0);
-    view.setUint32(4, WAV_HEADER_BYTE_COUNT - 8 + dataByteCount, true);
+    view.setUint32(4, getWavByteCount(frameCount) - 8, true);
     header.set(textEncoder.encode("WAVE"), 8);
 
     header.set(textEncoder.encode("fmt "), 12);
@@ -35,7 +44,7 @@ export function createWavHeader(frameCount: number): Uint8Array<ArrayBuffer> {
     view.setUint16(34, BYTES_PER_SAMPLE * 8, true);
 
     header.set(textEncoder.encode("data"), 36);
-    view.setUint32(40, dataByteCount, true);
+    view.setUint32(40, frameCount * BYTES_PER_FRAME, true);
     return header;
 }
 

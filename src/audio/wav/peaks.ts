@@ -1,0 +1,35 @@
+import type { StereoBlock } from "@/audio/wav/wavFormat";
+
+export const WAVEFORM_PEAK_COUNT = 128;
+export const MAX_PEAK_VALUE = 100;
+
+/** A waveform needs no exact peak. The stride is prime, so that it does not lock to the period of a tone. */
+const PEAK_SCAN_STRIDE = 13;
+
+export function getBlockPeak({ left, right }: StereoBlock): number {
+    let peak = 0;
+    for (let index = 0; index < left.length; index += PEAK_SCAN_STRIDE) {
+        peak = Math.max(peak, Math.abs(left[index]), Math.abs(right[index]));
+    }
+    return peak;
+}
+
+/** Reduces by taking the maximum of each span, and stretches by repeating values. */
+export function resamplePeaks(peaks: ArrayLike<number>, peakCount: number): number[] {
+    return Array.from({ length: peakCount }, (_, spanIndex) => {
+        const startIndex = Math.floor((spanIndex * peaks.length) / peakCount);
+        const endIndex = Math.floor(((spanIndex + 1) * peaks.length) / peakCount);
+        let peak = peaks[startIndex] ?? 0;
+        for (let index = startIndex + 1; index < endIndex; index++) {
+            peak = Math.max(peak, peaks[index]);
+        }
+        return peak;
+    });
+}
+
+/** Returns WAVEFORM_PEAK_COUNT integers, scaled so that the highest is MAX_PEAK_VALUE. */
+export function createWaveformPeaks(blockPeaks: ArrayLike<number>): number[] {
+    const peaks = resamplePeaks(blockPeaks, WAVEFORM_PEAK_COUNT);
+    const highestPeak = Math.max(...peaks);
+    return peaks.map((peak) => (highestPeak > 0 ? Math.round((MAX_PEAK_VALUE * peak) / highestPeak) : 0));
+}
