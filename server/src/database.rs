@@ -3,7 +3,9 @@ use std::time::Duration;
 use anyhow::Context;
 use apalis_postgres::PostgresStorage;
 use clap::{Args, value_parser};
-use sqlx::{Connection, PgConnection, PgPool, postgres::PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool, PgTransaction, postgres::PgPoolOptions};
+
+use crate::input::DeviceId;
 
 /// Shorter than the request timeout, so that a database outage is reported as such.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
@@ -30,4 +32,16 @@ pub async fn connect_and_migrate(config: &DatabaseConfig) -> anyhow::Result<PgPo
     PostgresStorage::setup(&pool).await.context("cannot migrate the job queue")?;
     sqlx::migrate!().run(&pool).await.context("cannot migrate the database")?;
     Ok(pool)
+}
+
+/// Begins a transaction that runs after the device's other transactions, in any process.
+pub(crate) async fn begin_device_transaction(
+    pool: &PgPool,
+    device_id: DeviceId,
+) -> sqlx::Result<PgTransaction<'static>> {
+    let mut transaction = pool.begin().await?;
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock(uuid_hash_extended($1, 0))", device_id.0)
+        .execute(&mut *transaction)
+        .await?;
+    Ok(transaction)
 }

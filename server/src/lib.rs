@@ -3,10 +3,12 @@
 //! An entry point builds a [`state::AppState`] from a configuration and its services, then calls [`server::run`].
 
 pub mod admin;
+pub mod bookings;
 pub mod clock;
 pub mod config;
 pub mod content;
 pub mod database;
+mod erasure;
 pub mod error;
 pub mod events;
 pub mod extract;
@@ -15,8 +17,14 @@ pub mod input;
 pub mod jobs;
 pub mod mail;
 pub mod media;
+pub mod mentorship;
+pub mod offers;
+pub mod payments;
 pub mod rate_limit;
 pub mod router;
 pub mod server;
+pub mod slots;
 pub mod state;
+mod static_files;
+mod submission;
 pub mod telemetry;

@@ -8,6 +8,7 @@ use slowlight_server::{
     config::Config,
     database::{self, DatabaseConfig},
     mail::SmtpMailer,
+    payments::ManualGateway,
     router, server,
     state::{AppState, Services},
     telemetry,
@@ -53,6 +54,7 @@ async fn run_server(options: ServeOptions) -> anyhow::Result<()> {
     let services = Services {
         clock: Arc::new(SystemClock),
         mailer: Arc::new(SmtpMailer::from_url(&options.smtp_url).context("SMTP_URL is invalid")?),
+        gateway: Arc::new(ManualGateway),
     };
     let pool = database::connect_and_migrate(&options.database).await?;
     let state = AppState::new(options.config, pool, services).await?;

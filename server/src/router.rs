@@ -25,13 +25,13 @@ use utoipa::{
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::{
-    admin, content,
+    admin, bookings, content, erasure,
     error::{ApiError, ApiResult, ErrorBody, ErrorCode},
     events, health,
     input::DEVICE_ID_HEADER,
-    media,
+    media, mentorship, offers, slots,
     state::AppState,
-    telemetry,
+    static_files, telemetry,
 };
 
 /// Shorter than the 15 s after which the app offers Retry.
@@ -45,10 +45,14 @@ struct ApiDocument;
 
 pub fn create_router(state: &AppState) -> Router {
     let api = Router::from(create_api_router())
+        .merge(bookings::create_page_router())
+        .merge(static_files::create_router())
         .method_not_allowed_fallback(async || ApiError::from(ErrorCode::MethodNotAllowed))
         .fallback(async || ApiError::from(ErrorCode::NotFound))
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
         .layer(middleware::from_fn(enforce_timeout))
+        // A cache does not know that X-Device-Id is a credential.
+        .layer(SetResponseHeaderLayer::if_not_present(header::CACHE_CONTROL, HeaderValue::from_static("no-store")))
         .layer(CompressionLayer::new());
     let trace = TraceLayer::new_for_http()
         .make_span_with(telemetry::create_request_span)
@@ -89,6 +93,11 @@ fn create_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .routes(routes!(health::check_health))
         .merge(events::create_router())
+        .merge(offers::create_router())
+        .merge(slots::create_router())
+        .merge(bookings::create_router())
+        .merge(mentorship::create_router())
+        .merge(erasure::create_router())
         .merge(content::create_router())
 }
 

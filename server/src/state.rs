@@ -3,12 +3,15 @@ use std::sync::Arc;
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
-use crate::{clock::Clock, config::Config, events::EventHub, mail::Mailer, media::MediaStore};
+use crate::{
+    clock::Clock, config::Config, events::EventHub, mail::Mailer, media::MediaStore, payments::PaymentGateway,
+};
 
 /// The dependencies that tests and the development entry point replace.
 pub struct Services {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub gateway: Arc<dyn PaymentGateway>,
 }
 
 #[derive(Clone)]
@@ -17,6 +20,7 @@ pub struct AppState {
     pub pool: PgPool,
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub gateway: Arc<dyn PaymentGateway>,
     pub media: MediaStore,
     pub events: EventHub,
     /// Cancelled to stop the HTTP server, the event streams and the job worker.
@@ -33,6 +37,7 @@ impl AppState {
             pool,
             clock: services.clock,
             mailer: services.mailer,
+            gateway: services.gateway,
             shutdown,
         })
     }

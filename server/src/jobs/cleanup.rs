@@ -1,6 +1,6 @@
 use std::time::Duration;
 
-use crate::{rate_limit, state::AppState};
+use crate::{rate_limit, slots, state::AppState};
 
 const CLEANUP_INTERVAL: Duration = Duration::from_hours(1);
 
@@ -13,7 +13,7 @@ pub(super) async fn run_cleanup_loop(state: &AppState) {
     }
 }
 
-/// Deletes finished jobs, stopped workers and expired rate-limit counters.
+/// Deletes finished jobs, stopped workers, expired holds and expired rate-limit counters.
 pub async fn delete_expired_rows(state: &AppState) -> sqlx::Result<()> {
     sqlx::query!("DELETE FROM apalis.jobs WHERE status = 'Done'").execute(&state.pool).await?;
     // apalis sets `last_seen` from the database's clock.
@@ -23,5 +23,6 @@ pub async fn delete_expired_rows(state: &AppState) -> sqlx::Result<()> {
     )
     .execute(&state.pool)
     .await?;
+    slots::clear_expired_holds(state).await?;
     rate_limit::delete_expired_counters(state).await
 }

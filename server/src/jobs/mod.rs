@@ -9,16 +9,23 @@ use chrono::{DateTime, Utc};
 pub use cleanup::delete_expired_rows;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
+use uuid::Uuid;
 pub use worker::{run_attempt, run_worker};
 
 use crate::{
     error::ApiResult,
     events::{self, Change},
+    mail::{self, Email},
+    payments,
     state::AppState,
 };
 
 /// Fixed, because apalis otherwise names the queue after the Rust type and a rename would strand jobs.
 const QUEUE: &str = "slowlight";
+/// About four days at the maximum backoff. After that, the editor can retry.
+const MAX_EMAIL_ATTEMPTS: usize = 400;
+/// The largest count that apalis can store.
+const UNLIMITED_ATTEMPTS: usize = i32::MAX as usize;
 
 /// Stored as JSON, so the names of variants and fields must stay readable by later releases.
 #[derive(Debug, Clone, Serialize, Deserialize)]
@@ -26,17 +33,30 @@ const QUEUE: &str = "slowlight";
 pub enum Job {
     /// Announces a change that the passing of time causes, such as an expired hold.
     Notify(Change),
+    SendEmail(Email),
+    PollPayment {
+        booking_id: Uuid,
+    },
+    RefundPayment {
+        booking_id: Uuid,
+    },
 }
 
 impl Job {
     async fn run(self, state: &AppState) -> ApiResult<()> {
         match self {
             Self::Notify(change) => Ok(events::notify(&state.pool, change).await?),
+            Self::SendEmail(email) => mail::send_email(state, email).await,
+            Self::PollPayment { booking_id } => payments::poll_payment(state, booking_id).await,
+            Self::RefundPayment { booking_id } => payments::refund_payment(state, booking_id).await,
         }
     }
 
     fn max_attempts(&self) -> usize {
-        100
+        match self {
+            Self::SendEmail(_) => MAX_EMAIL_ATTEMPTS,
+            _ => UNLIMITED_ATTEMPTS,
+        }
     }
 }
 

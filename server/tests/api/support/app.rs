@@ -1,7 +1,7 @@
 use std::sync::Arc;
 
 use reqwest::{Client, Method, RequestBuilder, redirect};
-use slowlight_fakes::{FakeMailer, create_config};
+use slowlight_fakes::{FakeGateway, FakeMailer, create_config};
 use slowlight_server::{
     config::Config,
     database, jobs, router, server,
@@ -21,6 +21,8 @@ pub struct TestApp {
     pub state: AppState,
     pub url: Url,
     pub clock: Arc<FakeClock>,
+    pub mailer: Arc<FakeMailer>,
+    pub gateway: Arc<FakeGateway>,
     pub database: TestDatabase,
     /// Keeps cookies and follows no redirect.
     client: Client,
@@ -39,9 +41,10 @@ impl TestApp {
         let url: Url = format!("http://{}", listener.local_addr().unwrap()).parse().unwrap();
         let clock = Arc::new(FakeClock::new(START_TIME.parse().unwrap()));
         let mailer = Arc::new(FakeMailer::default());
+        let gateway = Arc::new(FakeGateway::new(url.clone()));
 
         let mut config = create_config(url.clone(), media_directory.path().to_owned());
-        let mut services = Services { clock: clock.clone(), mailer: mailer.clone() };
+        let mut services = Services { clock: clock.clone(), mailer: mailer.clone(), gateway: gateway.clone() };
         customize(&mut config, &mut services);
         let pool = database::connect_and_migrate(&database.config).await.unwrap();
         let state = AppState::new(config, pool, services).await.unwrap();
@@ -50,7 +53,7 @@ impl TestApp {
         // Loading the system's root certificates is slow, and no test uses TLS.
         let client = Client::builder().tls_certs_only([]).no_proxy().cookie_store(true);
         let client = client.redirect(redirect::Policy::none()).build().unwrap();
-        Self { state, url, clock, database, client, _media_directory: media_directory }
+        Self { state, url, clock, mailer, gateway, database, client, _media_directory: media_directory }
     }
 
     /// `path` may also be an absolute URL.

@@ -1,0 +1,70 @@
+use askama::Template;
+use lettre::{
+    Address, Message,
+    message::{Attachment, Mailbox, MultiPart},
+};
+use uuid::Uuid;
+
+use super::invite::Invite;
+
+/// The parts of a message, in the order in which the text and HTML templates show them.
+#[derive(Default)]
+pub(super) struct Draft {
+    pub recipient: String,
+    pub reply_to: Option<String>,
+    pub subject: String,
+    pub heading: String,
+    pub paragraphs: Vec<String>,
+    pub details: Vec<Labelled>,
+    /// Multi-line text that a person wrote.
+    pub quotation: Option<Labelled>,
+    pub button: Option<Labelled>,
+    pub checklist: Vec<String>,
+    pub footnote: Option<String>,
+    pub footer_link: Option<Labelled>,
+    pub invite: Option<Invite>,
+}
+
+pub(super) struct Labelled {
+    label: &'static str,
+    value: String,
+}
+
+#[derive(Template)]
+#[template(path = "mail/message.txt")]
+struct TextBody<'a> {
+    draft: &'a Draft,
+}
+
+#[derive(Template)]
+#[template(path = "mail/message.html")]
+struct HtmlBody<'a> {
+    draft: &'a Draft,
+}
+
+impl Labelled {
+    pub fn new(label: &'static str, value: impl ToString) -> Self {
+        Self { label, value: value.to_string() }
+    }
+}
+
+impl Draft {
+    pub fn into_message(self, sender: &Mailbox, message_id: Uuid) -> anyhow::Result<Message> {
+        let mut body =
+            MultiPart::alternative_plain_html(TextBody { draft: &self }.render()?, HtmlBody { draft: &self }.render()?);
+        if let Some(invite) = self.invite {
+            let attachment = Attachment::new("invite.ics".to_owned()).body(invite.text, invite.content_type.parse()?);
+            body = MultiPart::mixed().multipart(body).singlepart(attachment);
+        }
+
+        let mut builder = Message::builder()
+            .message_id(Some(format!("<{message_id}@{}>", sender.email.domain())))
+            .from(sender.clone())
+            .to(self.recipient.parse::<Address>()?.into())
+            .subject(self.subject);
+        if let Some(reply_to) = self.reply_to {
+            builder = builder.reply_to(reply_to.parse::<Address>()?.into());
+        }
+        Ok(builder.multipart(body)?)
+    }
+}

@@ -1,0 +1,91 @@
+use std::{
+    collections::HashMap,
+    sync::{
+        Mutex,
+        atomic::{AtomicBool, Ordering},
+    },
+};
+
+use anyhow::ensure;
+use async_trait::async_trait;
+use chrono::{DateTime, TimeDelta, Utc};
+use slowlight_server::payments::{CheckoutRequest, CheckoutStatus, PaymentGateway, PaymentMethod, RefundStatus};
+use url::Url;
+use uuid::Uuid;
+
+const CHECKOUT_DURATION: TimeDelta = TimeDelta::minutes(15);
+
+#[derive(Clone)]
+pub struct FakeCheckout {
+    pub request: CheckoutRequest,
+    pub status: CheckoutStatus,
+    pub refund_call_count: usize,
+}
+
+/// A hosted checkout in memory, which a test or the development checkout page approves or declines.
+pub struct FakeGateway {
+    public_url: Url,
+    checkouts: Mutex<HashMap<Uuid, FakeCheckout>>,
+    is_timing_out: AtomicBool,
+}
+
+impl FakeGateway {
+    pub fn new(public_url: Url) -> Self {
+        Self { public_url, checkouts: Mutex::default(), is_timing_out: AtomicBool::new(false) }
+    }
+
+    pub fn list_checkouts(&self) -> Vec<FakeCheckout> {
+        self.checkouts.lock().unwrap().values().cloned().collect()
+    }
+
+    pub fn find_checkout(&self, payment_id: Uuid) -> Option<FakeCheckout> {
+        self.checkouts.lock().unwrap().get(&payment_id).cloned()
+    }
+
+    /// Ends a pending checkout, also after its deadline.
+    pub fn complete_checkout(&self, payment_id: Uuid, status: CheckoutStatus) {
+        if let Some(checkout) = self.checkouts.lock().unwrap().get_mut(&payment_id)
+            && checkout.status == CheckoutStatus::Pending
+        {
+            checkout.status = status;
+        }
+    }
+
+    /// While set, each call takes effect but its response is lost.
+    pub fn set_timing_out(&self, is_timing_out: bool) {
+        self.is_timing_out.store(is_timing_out, Ordering::SeqCst);
+    }
+
+    fn send_response<T>(&self, response: T) -> anyhow::Result<T> {
+        ensure!(!self.is_timing_out.load(Ordering::SeqCst), "payment gateway timed out");
+        Ok(response)
+    }
+}
+
+#[async_trait]
+impl PaymentGateway for FakeGateway {
+    fn method(&self) -> PaymentMethod {
+        PaymentMethod::Checkout
+    }
+
+    fn get_deadline(&self, now: DateTime<Utc>, _session_starts_at: DateTime<Utc>) -> DateTime<Utc> {
+        now + CHECKOUT_DURATION
+    }
+
+    async fn create_checkout(&self, request: CheckoutRequest) -> anyhow::Result<Url> {
+        let payment_id = request.payment_id;
+        let checkout = FakeCheckout { request, status: CheckoutStatus::Pending, refund_call_count: 0 };
+        self.checkouts.lock().unwrap().entry(payment_id).or_insert(checkout);
+        self.send_response(self.public_url.join(&format!("/dev/checkout/{payment_id}"))?)
+    }
+
+    async fn get_status(&self, payment_id: Uuid) -> anyhow::Result<CheckoutStatus> {
+        // A restart of the development server forgets its checkouts.
+        self.send_response(self.find_checkout(payment_id).map_or(CheckoutStatus::Declined, |checkout| checkout.status))
+    }
+
+    async fn refund_payment(&self, payment_id: Uuid) -> anyhow::Result<RefundStatus> {
+        self.checkouts.lock().unwrap().entry(payment_id).and_modify(|checkout| checkout.refund_call_count += 1);
+        self.send_response(RefundStatus::Refunded)
+    }
+}
