@@ -1,4 +1,5 @@
 import manifest from "@assets/sounds/manifest.json";
+import { findInstrument } from "@/audio/graph/decodedBank";
 import type { LayerId } from "@/audio/soundscape/mix";
 
 /** One mono 48 kHz FLAC file in assets/sounds. */
@@ -29,6 +30,5 @@ export function getLayerInstruments(layer: LayerId): Instrument[] {
 
 /** Falls back to the layer's first instrument, so a preset still plays after the bank is replaced. */
 export function getInstrument(layer: LayerId, id: string): Instrument {
-    const instruments = getLayerInstruments(layer);
-    return instruments.find((instrument) => instrument.id === id) ?? instruments[0];
+    return findInstrument(INSTRUMENTS, layer, id);
 }
