@@ -1,0 +1,66 @@
+import { useValue } from "@legendapp/state/react";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { Screen } from "@/components/Screen";
+import { Text } from "@/components/Text";
+import { VirtualList } from "@/components/VirtualList";
+import { useLayout } from "@/hooks/useLayout";
+import { NoTakes } from "@/screens/takes/NoTakes";
+import { RecordingNotice } from "@/screens/takes/RecordingNotice";
+import { TakeCard } from "@/screens/takes/TakeCard";
+import { TakePlayerPanel } from "@/screens/takes/TakePlayerPanel";
+import { TakeSheet, type TakeSheetState } from "@/screens/takes/TakeSheet";
+import { media$ } from "@/systems/playback/media";
+import { recording$ } from "@/systems/takes/recording";
+import { getTotalByteCount, takes$ } from "@/systems/takes/takes";
+import { formatByteCount } from "@/utils/format";
+
+const MIN_COLUMN_WIDTH = 350;
+
+export function TakesScreen(): ReactElement {
+    const takes = useValue(takes$);
+    const isRecording = useValue(recording$.isActive);
+    const mediaItemId = useValue(media$.item.id);
+    const [sheetState, setSheetState] = useState<TakeSheetState | null>(null);
+    const { isTablet, hasLargeText, contentWidth } = useLayout();
+
+    const columnCount = hasLargeText ? 1 : Math.max(1, Math.floor(contentWidth / MIN_COLUMN_WIDTH));
+    const loadedTake = takes.find(({ id }) => id === mediaItemId);
+    const featuredTake = loadedTake ?? takes.at(0);
+
+    const header = (
+        <View className="gap-3 pb-3">
+            {isRecording && <RecordingNotice />}
+            {isTablet && featuredTake && (
+                <TakePlayerPanel
+                    label={loadedTake ? "Now playing" : "Latest take"}
+                    take={featuredTake}
+                    onRename={() => setSheetState({ take: featuredTake, view: "rename" })}
+                />
+            )}
+            <Text variant="caption">
+                24-bit · 48 kHz WAV · {formatByteCount(getTotalByteCount(takes))} on this{" "}
+                {isTablet ? "tablet" : "phone"}
+            </Text>
+        </View>
+    );
+
+    return (
+        <Screen title="Takes">
+            {takes.length === 0 && !isRecording ? (
+                <NoTakes />
+            ) : (
+                <VirtualList
+                    data={takes}
+                    numColumns={columnCount}
+                    contentContainerStyle={{ gap: 12 }}
+                    ListHeaderComponent={header}
+                    renderItem={(take) => (
+                        <TakeCard take={take} onOpenMenu={() => setSheetState({ take, view: "menu" })} />
+                    )}
+                />
+            )}
+            <TakeSheet state={sheetState} onChange={setSheetState} />
+        </Screen>
+    );
+}
