@@ -1,4 +1,4 @@
-import { Note, ScaleType } from "tonal";
+import { Interval, Note, ScaleType } from "tonal";
 import { getPitchClass, type MusicalKey, SCALES, type ScaleId, SEMITONES_PER_OCTAVE } from "@/music/scales";
 
 /** The spelling of each root that wins when both spellings need equally many accidentals. */
@@ -44,6 +44,14 @@ export function getScaleNoteNames(key: MusicalKey): string[] {
     return spellKey(key).map(formatAccidental);
 }
 
+/** Names each degree relative to the major scale, such as "♭3". */
+export function getDegreeNames(scaleId: ScaleId): string[] {
+    // The natural notes above C are the degrees of the major scale.
+    return getScaleIntervals(scaleId).map((interval) =>
+        formatAccidental(Note.accidentals(Note.transpose("C", interval)) + Interval.num(interval)),
+    );
+}
+
 export function getRootName(key: MusicalKey): string {
     return getScaleNoteNames(key)[0];
 }
@@ -59,6 +67,10 @@ export function spellNote(midiNote: number, key?: MusicalKey): SpelledNote {
     const { pc, alt } = Note.get(keyNote ?? Note.fromMidiSharps(midiNote));
     // The octave number belongs to the letter: C♭5 is the same pitch as B4.
     return { name: formatAccidental(pc), octave: Math.floor((midiNote - alt) / SEMITONES_PER_OCTAVE) - 1 };
+}
+
+export function getMidiNote(pitchClass: number, octave: number): number {
+    return (octave + 1) * SEMITONES_PER_OCTAVE + pitchClass;
 }
 
 export function formatNoteName(midiNote: number, key?: MusicalKey): string {

@@ -1,7 +1,7 @@
 import { ALL_KEYS } from "@test/music/allKeys";
 import { Note } from "tonal";
 import { SCALES } from "@/music/scales";
-import { formatKeyName, formatNoteName, formatSpokenName, getScaleNoteNames } from "@/music/spelling";
+import { formatKeyName, formatNoteName, formatSpokenName, getDegreeNames, getScaleNoteNames } from "@/music/spelling";
 
 test.each([
     [5, "major", "F G A B♭ C D E"],
@@ -37,6 +37,14 @@ test("the written notes of all 168 keys ascend through the pitches of their scal
 
         expect(names.map((name) => Note.midi(name.replace("♯", "#").replace("♭", "b")))).toEqual(midiNotes);
     }
+});
+
+test.each([
+    ["dorian", "1 2 ♭3 4 5 6 ♭7"],
+    ["lydian", "1 2 3 ♯4 5 6 7"],
+    ["blues", "1 ♭3 4 ♭5 5 ♭7"],
+])("the degrees of %s are %s", (scaleId, expectedNames) => {
+    expect(getDegreeNames(scaleId).join(" ")).toBe(expectedNames);
 });
 
 test("middle C is C4", () => {
