@@ -1,3 +1,7 @@
-export function startToolkitSystem(): () => void {
-    return () => {};
+import { observeContinuousSounds } from "@/systems/toolkit/continuousSounds";
+import { retunePickedNoteOnChange } from "@/systems/toolkit/notesTool";
+import { combineDisposers, type Disposer } from "@/utils/disposers";
+
+export function startToolkitSystem(): Disposer {
+    return combineDisposers([observeContinuousSounds(), retunePickedNoteOnChange()]);
 }

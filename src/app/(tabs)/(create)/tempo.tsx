@@ -1,0 +1,1 @@
+export { TempoScreen as default } from "@/screens/toolkit/tempo/TempoScreen";
