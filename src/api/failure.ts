@@ -19,7 +19,7 @@ export const OFFLINE_FAILURE: Failure = {
     message: "Connect to the internet and try again.",
 };
 
-const UNREACHABLE_FAILURE: Failure = {
+export const UNREACHABLE_FAILURE: Failure = {
     kind: "unreachable",
     title: "Can’t reach Slowlight",
     message: "The server isn’t answering. Try again in a moment.",

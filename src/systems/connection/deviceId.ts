@@ -1,5 +1,5 @@
 import { getServices } from "@/services/services";
-import { createUuid } from "@/utils/uuid";
+import { createUuid } from "@/utils/createUuid";
 
 /** The random id of this installation, created at first use. It is a credential: never log or display it. */
 export function getDeviceId(): string {

@@ -1,6 +1,6 @@
 import { type AxiosError, type AxiosResponse, isAxiosError } from "axios";
 import { configureApiClient } from "@/api/client";
-import { classifyFailure, type Failure, OFFLINE_FAILURE } from "@/api/failure";
+import { classifyFailure, type Failure, OFFLINE_FAILURE, UNREACHABLE_FAILURE } from "@/api/failure";
 import type { ErrorBody } from "@/api/generated";
 import { isOnline$ } from "@/systems/connection/connection";
 import { getDeviceId } from "@/systems/connection/deviceId";
@@ -21,6 +21,10 @@ export async function sendRequest<Data>(
     const response = await callOperation();
     if (isAxiosError<ErrorBody>(response)) {
         return { data: undefined, failure: classifyFailure(response, isOnline$.peek()) };
+    }
+    // The server answers only with JSON, so other text comes from a proxy or a captive portal.
+    if (typeof response.data === "string" && response.data !== "") {
+        return { data: undefined, failure: UNREACHABLE_FAILURE };
     }
     recordServerDate(String(response.headers.date));
     // The generated client replaces an absent body with {}.

@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { Sheet } from "@/components/Sheet";
+import { TimeZoneList } from "@/screens/time/TimeZoneList";
+import { timeZoneOverride$ } from "@/systems/time/timeSettings";
+
+interface TimeZoneSheetProps {
+    isOpen: boolean;
+    onClose: () => void;
+}
+
+export function TimeZoneSheet({ isOpen, onClose }: TimeZoneSheetProps): ReactElement {
+    const selectTimeZone = (timeZone: string | null): void => {
+        timeZoneOverride$.set(timeZone);
+        onClose();
+    };
+
+    return (
+        <Sheet isOpen={isOpen} title="Time zone" onClose={onClose}>
+            <TimeZoneList onSelect={selectTimeZone} />
+        </Sheet>
+    );
+}
