@@ -7,11 +7,18 @@ interface NameFormProps {
     initialName: string;
     maxLength: number;
     submitLabel: string;
+    autoFocus?: boolean;
     onSubmit: (trimmedName: string) => void;
 }
 
 /** The body of a sheet that names or renames an item. */
-export function NameForm({ initialName, maxLength, submitLabel, onSubmit }: NameFormProps): ReactElement {
+export function NameForm({
+    initialName,
+    maxLength,
+    submitLabel,
+    autoFocus = true,
+    onSubmit,
+}: NameFormProps): ReactElement {
     const [name, setName] = useState(initialName);
     const [hasSubmitted, setHasSubmitted] = useState(false);
     const length = countCodePoints(name.trim());
@@ -27,7 +34,7 @@ export function NameForm({ initialName, maxLength, submitLabel, onSubmit }: Name
     return (
         <>
             <TextField
-                autoFocus
+                autoFocus={autoFocus}
                 selectTextOnFocus
                 label="Name"
                 hint={`${length} / ${maxLength}`}

@@ -5,15 +5,16 @@ import { Pressable } from "react-native";
 import { SheetPanel, type SheetPanelProps } from "@/components/SheetPanel";
 import { useModal } from "@/hooks/useModal";
 
-interface SheetProps extends SheetPanelProps {
+export interface SheetVisibility {
     isOpen: boolean;
+    onClose: () => void;
 }
 
 /**
  * A modal panel above the tabs. Its children mount in the portal host, one render after their owner and outside the
  * navigator. Keep a text field's state in a child component, or its cursor jumps.
  */
-export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
+export function Sheet({ isOpen, ...panelProps }: SheetVisibility & SheetPanelProps): ReactElement {
     useModal(isOpen, panelProps.onClose);
 
     return (

@@ -2,22 +2,25 @@ import { AnimatePresence, Motion } from "@legendapp/motion";
 import { useValue } from "@legendapp/state/react";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { useContentInsets } from "@/hooks/useContentInsets";
 import { useLayout } from "@/hooks/useLayout";
 import { dismissToast, toast$ } from "@/systems/overlays/toast";
 import { COLORS } from "@/theme/colors";
 
 const TONE_ICONS = { success: "checkmark-circle", info: "information-circle", error: "alert-circle" } as const;
+// Clears the tabs and the now-playing strip or transport above them.
+const BOTTOM_OFFSET = 136;
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
 
-/** Shows at the top, where it covers neither the transport controls nor the keyboard. */
 export function ToastHost(): ReactElement {
     const toast = useValue(toast$);
-    const { paddingTop } = useContentInsets();
+    const insets = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardState((state) => state.height);
     const { sidebarWidth } = useLayout();
     const tone = toast?.tone ?? "success";
     const action = toast?.action;
@@ -35,8 +38,8 @@ export function ToastHost(): ReactElement {
     return (
         <View
             pointerEvents="box-none"
-            className="absolute right-0 items-center px-4 pt-2"
-            style={{ top: paddingTop, left: sidebarWidth }}
+            className="absolute right-0 items-center px-4 pb-2"
+            style={{ bottom: Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight), left: sidebarWidth }}
         >
             <AnimatePresence>
                 {toast ? (

@@ -1,0 +1,1 @@
+export { PresetLinkScreen as default } from "@/screens/soundscape/PresetLinkScreen";

@@ -1,0 +1,1 @@
+export { SoundscapeScreen as default } from "@/screens/soundscape/SoundscapeScreen";

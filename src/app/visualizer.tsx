@@ -1,0 +1,1 @@
+export { FullScreenVisualizer as default } from "@/screens/soundscape/FullScreenVisualizer";

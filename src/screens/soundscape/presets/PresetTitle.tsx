@@ -1,0 +1,31 @@
+import { useValue } from "@legendapp/state/react";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { PresetSheet } from "@/screens/soundscape/presets/PresetSheet";
+import { soundscape$ } from "@/systems/soundscape/soundscape";
+import { COLORS } from "@/theme/colors";
+
+export function PresetTitle(): ReactElement {
+    const name = useValue(soundscape$.name);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+    return (
+        <>
+            <Touchable label={`Preset: ${name}`} className="shrink" onPress={() => setIsSheetOpen(true)}>
+                <Text variant="label" className="text-white/80">
+                    Preset
+                </Text>
+                <View className="flex-row items-center gap-2">
+                    <Text variant="title" numberOfLines={1} className="shrink">
+                        {name}
+                    </Text>
+                    <Icon name="chevron-down" size={18} color={COLORS.muted} />
+                </View>
+            </Touchable>
+            <PresetSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+        </>
+    );
+}
