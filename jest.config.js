@@ -49,6 +49,8 @@ const nodeProject = {
     testMatch: ["**/*.test.ts"],
     testEnvironment: "<rootDir>/test/audioEnvironment.js",
     moduleNameMapper,
+    // Global lookups are slow in the Jest sandbox, and DSP loops call Math for every sample.
+    sandboxInjectedGlobals: ["Math"],
     transform: { "\\.ts$": "@swc/jest" },
 };
 
