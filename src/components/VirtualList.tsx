@@ -2,7 +2,7 @@ import { LegendList, type LegendListProps } from "@legendapp/list/react-native";
 import type { ReactElement } from "react";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 
-export const PAGE_MARGIN = 16;
+import { PAGE_MARGIN } from "@/theme/spacing";
 
 type VirtualListProps<Item> = Omit<LegendListProps<Item>, "children" | "data" | "renderItem" | "onRefresh"> & {
     data: readonly Item[];

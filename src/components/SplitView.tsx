@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useLayout } from "@/hooks/useLayout";
+import { clamp } from "@/utils/math";
+
+const LIST_WIDTH_RATIO = 0.42;
+const MIN_LIST_WIDTH = 280;
+const MAX_LIST_WIDTH = 380;
+
+interface SplitViewProps {
+    /** Shown beside the list on a wide screen only. */
+    detail: ReactNode;
+    children: ReactNode;
+}
+
+export function SplitView({ detail, children }: SplitViewProps): ReactElement {
+    const { isTwoPane, contentWidth } = useLayout();
+    const listWidth = clamp(contentWidth * LIST_WIDTH_RATIO, MIN_LIST_WIDTH, MAX_LIST_WIDTH);
+
+    return (
+        <View className="flex-1 flex-row">
+            <View style={{ width: isTwoPane ? listWidth : "100%" }}>{children}</View>
+            {isTwoPane && (
+                <View className="mt-1 mr-4 mb-3 flex-1 overflow-hidden rounded-card border border-hairline">
+                    {detail}
+                </View>
+            )}
+        </View>
+    );
+}

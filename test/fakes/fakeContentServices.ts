@@ -1,5 +1,0 @@
-import type { ContentServices } from "@/services/content/contentServices";
-
-export function createFakeContentServices(): ContentServices {
-    return {};
-}
