@@ -1,9 +1,15 @@
 import type { ContentFiles, DownloadOptions, StoredFile } from "@/services/content/contentFiles";
 
-export const FAKE_DOWNLOAD_BYTE_COUNT = 1000;
+const FAKE_DOWNLOAD_BYTE_COUNT = 1000;
 
 /** Answers a download. writeBytes appends to the file and reports progress. */
 type DownloadHandler = (writeBytes: (byteCount: number) => void, options: DownloadOptions) => Promise<void>;
+
+/** A download handler that writes 400 bytes and then waits to be aborted. */
+export const stallDownload: DownloadHandler = (writeBytes, { signal }) => {
+    writeBytes(400);
+    return new Promise((_resolve, reject) => signal?.addEventListener("abort", reject));
+};
 
 /** A file system in memory. Every download succeeds at once until setDownloadHandler is called. */
 export function createFakeContentFiles() {

@@ -1,10 +1,40 @@
 import type { ReactElement } from "react";
+import type { ProductCategory } from "@/api/generated";
+import type { Option } from "@/components/option";
 import { Screen } from "@/components/Screen";
+import { SearchButton } from "@/screens/content/SearchButton";
+import { TileGrid } from "@/screens/content/TileGrid";
+import { useCollection } from "@/screens/content/useCollection";
+import { useFilter } from "@/screens/content/useFilter";
+import { ProductCard } from "@/screens/shop/ProductCard";
+import { openRoute } from "@/utils/navigation";
+
+const CATEGORY_OPTIONS: Option<ProductCategory>[] = [
+    { value: "instrument", label: "Instruments" },
+    { value: "effect", label: "Effects" },
+];
 
 export function ShopScreen(): ReactElement {
+    const products = useCollection("products")?.items ?? [];
+    const { filteredItems, filterValue, filterChips } = useFilter(products, CATEGORY_OPTIONS, (item) => item.category);
+
     return (
-        <Screen isTabRoot title="Shop">
-            {null}
+        <Screen isTabRoot title="Shop" actions={<SearchButton />}>
+            {filterChips}
+            <TileGrid
+                key={filterValue}
+                collectionName="products"
+                items={filteredItems}
+                minTileWidth={300}
+                aspectRatio={2}
+                renderTile={(product) => <ProductCard product={product} />}
+                empty={{
+                    picture: "bag-handle-outline",
+                    title: "Nothing in the shop yet",
+                    message: "Instruments and effects will be listed here. The tools in this app are free.",
+                    action: { label: "Open the tools", onPress: () => openRoute("/create") },
+                }}
+            />
         </Screen>
     );
 }

@@ -1,6 +1,6 @@
 import type { DownloadOptions, StoredFile } from "@/services/content/contentFiles";
 import { getServices } from "@/services/services";
-import { createUuid } from "@/utils/uuid";
+import { createUuid } from "@/utils/createUuid";
 
 const PARTIAL_DIRECTORY = "partial";
 

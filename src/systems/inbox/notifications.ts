@@ -5,7 +5,7 @@ import { getServices } from "@/services/services";
 import { content$ } from "@/systems/content/content";
 import { getNewestPublishTimeMs } from "@/systems/inbox/readState";
 import { createPersistedState } from "@/systems/storage/persistedState";
-import { createUuid } from "@/utils/uuid";
+import { createUuid } from "@/utils/createUuid";
 
 export const MESSAGE_TOPICS = ["inspiration", "tips", "releases", "events", "vault"] as const satisfies MessageTopic[];
 
