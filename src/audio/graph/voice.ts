@@ -21,6 +21,8 @@ export interface VoiceOptions {
     buffer: AudioBuffer;
     startTime: number;
     gain: number;
+    /** A voice with a duration drifts from gain to this level between its attack and its release. */
+    finalGain?: number;
     playbackRate?: number;
     /** Start position in the buffer. */
     offsetSec?: number;
@@ -60,7 +62,7 @@ function createFadeOut(startTime: number, durationSec: number, gain: number): Br
 
 /** Plays a buffer through envelope, which must be at 0 and have no other input. */
 export function startVoice(context: BaseAudioContext, envelope: RampedGain, options: VoiceOptions): ManagedVoice {
-    const { buffer, gain, offsetSec = 0, isLooping = false } = options;
+    const { buffer, gain, finalGain = gain, offsetSec = 0, isLooping = false } = options;
     const { attackSec = MIN_ATTACK_SEC, releaseSec = MIN_RAMP_SEC } = options;
     let { playbackRate = 1 } = options;
     const { durationSec = isLooping ? Infinity : (buffer.duration - offsetSec) / playbackRate } = options;
@@ -71,7 +73,7 @@ export function startVoice(context: BaseAudioContext, envelope: RampedGain, opti
 
     const breakpoints = createFadeIn(startTime, attackSec, gain);
     if (Number.isFinite(releaseTime)) {
-        breakpoints.push({ time: releaseTime, value: gain }, ...createFadeOut(releaseTime, releaseSec, gain));
+        breakpoints.push({ time: releaseTime, value: finalGain }, ...createFadeOut(releaseTime, releaseSec, finalGain));
     }
     envelope.replaceFrom(startTime, breakpoints);
 

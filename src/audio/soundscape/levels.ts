@@ -23,8 +23,8 @@ interface LayerLoudness {
 
 export const LAYER_LOUDNESS: Record<LayerId, LayerLoudness> = {
     sub: { voiceLufs: -22, soloLufs: -22.7, densityRangeDb: 0 },
-    drone: { voiceLufs: -21, soloLufs: -20.1, densityRangeDb: 0.8 },
-    pad: { voiceLufs: -22, soloLufs: -18.7, densityRangeDb: 2 },
+    drone: { voiceLufs: -20.5, soloLufs: -20.1, densityRangeDb: 0.8 },
+    pad: { voiceLufs: -21.2, soloLufs: -18.7, densityRangeDb: 2 },
     glow: { voiceLufs: -20, soloLufs: -21.7, densityRangeDb: 4.4 },
     pluck: { voiceLufs: -8, soloLufs: -18.7, densityRangeDb: 4.9 },
     bells: { voiceLufs: -10.5, soloLufs: -23.7, densityRangeDb: 5.7 },

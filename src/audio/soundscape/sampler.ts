@@ -76,9 +76,14 @@ export function createSampler({ audio, bank, getLayerOutput, ...options }: Sampl
             const { layer, startTime, strength, pan, sustain } = note;
             const { recording, playbackRate } = selectNoteRecording(note, instrumentId);
             const { buffer } = recording;
-            const gain = strength * getLevelingGain(recording, LAYER_LOUDNESS[layer].voiceLufs);
-            const loop = sustain && { ...sustain, isLooping: true, offsetSec: sustain.loopPosition * buffer.duration };
-            pools[layer].play({ buffer, startTime, gain, playbackRate, pan, ...loop });
+            const levelingGain = getLevelingGain(recording, LAYER_LOUDNESS[layer].voiceLufs);
+            const loop = sustain && {
+                ...sustain,
+                isLooping: true,
+                offsetSec: sustain.loopPosition * buffer.duration,
+                finalGain: sustain.finalStrength * levelingGain,
+            };
+            pools[layer].play({ buffer, startTime, gain: strength * levelingGain, playbackRate, pan, ...loop });
         },
 
         releaseLayers(layers, releaseSec) {

@@ -36,6 +36,14 @@ test("a loop plays until it is released", async () => {
     expect(measurePeak(sliceSeconds(left, 3.25))).toBe(0);
 });
 
+test("a held voice drifts to its final gain", async () => {
+    const { left } = await renderPool(3, {
+        0: (pool) => pool.play({ isLooping: true, durationSec: 2, finalGain: 0.1, pan: -1 }),
+    });
+
+    expect(measurePeak(sliceSeconds(left, 1.08, 1.1))).toBeCloseTo(0.2, 2);
+});
+
 test("a release during the attack does not click", async () => {
     const { left } = await renderPool(2, {
         0: (pool) => pool.play({ isLooping: true, attackSec: 2 }),

@@ -28,7 +28,7 @@ interface ChordLineSpec extends SustainedLineSpec {
     centerNote: number;
 }
 
-const PAD_SHAPE = { strength: [0.65, 1], fadeSec: [4, 7] } as const;
+const PAD_SHAPE = { strength: [0.5, 1], fadeSec: [4, 7] } as const;
 const PAD_SPECS: readonly ChordLineSpec[] = [
     { ...PAD_SHAPE, centerNote: 60, pan: 0, holdSec: [30, 60] },
     { ...PAD_SHAPE, centerNote: 64, pan: -0.5, holdSec: [24, 48] },

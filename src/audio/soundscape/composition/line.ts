@@ -10,6 +10,17 @@ export const CROSSFADE_SEC = 3;
 
 export type Range = readonly [minimum: number, maximum: number];
 
+interface Sustain {
+    attackSec: number;
+    releaseSec: number;
+    /** Includes attack and release. */
+    durationSec: number;
+    /** The note swells or recedes to this strength while it is held. */
+    finalStrength: number;
+    /** Where the loop starts, as a share of the recording. */
+    loopPosition: number;
+}
+
 export interface NoteEvent {
     layer: LayerId;
     /** On the audio clock, like every time and duration in a composition: tape speed is already applied. */
@@ -22,7 +33,7 @@ export interface NoteEvent {
     /** From 0 to below 1. Selects among the recordings of an unpitched instrument. */
     variant: number;
     /** Null for a one-shot, which plays to the end of its recording. */
-    sustain: { attackSec: number; releaseSec: number; durationSec: number; loopPosition: number } | null;
+    sustain: Sustain | null;
 }
 
 /** The state that all lines of a piece share. */

@@ -16,7 +16,7 @@ const SUB_REGISTER: Register = { centerNote: 39, lowestNote: 24 };
 const DRONE_REGISTER: Register = { centerNote: 50, lowestNote: 36 };
 
 const SUB_SPEC: SustainedLineSpec = { pan: 0, strength: [0.8, 1], fadeSec: [6, 9], holdSec: [55, 90] };
-const DRONE_ROOT_SPEC: SustainedLineSpec = { pan: 0, strength: [0.8, 1], fadeSec: [8, 12], holdSec: [35, 70] };
+const DRONE_ROOT_SPEC: SustainedLineSpec = { pan: 0, strength: [0.65, 1], fadeSec: [8, 12], holdSec: [35, 70] };
 
 const DRONE_UPPER_SPECS: readonly (SustainedLineSpec & { semitones: number })[] = [
     {

@@ -46,7 +46,13 @@ export function createSustainedLine(context: LineContext, spec: SustainedLineSpe
             strength: random.real(...spec.strength),
             pan: spec.pan,
             variant: random.real(0, 1),
-            sustain: { attackSec, releaseSec, durationSec: endTime - time, loopPosition: random.real(0, 1) },
+            sustain: {
+                attackSec,
+                releaseSec,
+                durationSec: endTime - time,
+                finalStrength: random.real(...spec.strength),
+                loopPosition: random.real(0, 1),
+            },
         };
         if (midiNote !== null) {
             ensemble.heldNotes.add({ layer, midiNote, releaseTime, endTime });
