@@ -18,7 +18,12 @@ export function openDeviceMediaPlayer(source: MediaSource, onEvent: (event: Medi
     let isReleased = false;
 
     const removeListeners = combineDisposers([
-        player.addListener("playingChange", ({ isPlaying }) => onEvent({ type: isPlaying ? "playing" : "paused" })),
+        player.addListener("playingChange", ({ isPlaying }) => {
+            // isPlaying is also false while the player buffers, as it does after each seek.
+            if (isPlaying || player.status !== "loading") {
+                onEvent({ type: isPlaying ? "playing" : "paused" });
+            }
+        }),
         player.addListener("playToEnd", () => onEvent({ type: "ended" })),
         player.addListener("timeUpdate", ({ currentTime }) => {
             onEvent({ type: "progress", positionSec: currentTime, durationSec: player.duration });

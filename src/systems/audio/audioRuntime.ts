@@ -55,6 +55,8 @@ function startWaitingSources(): void {
 async function closeStream(): Promise<void> {
     const closingStream = stream;
     stream = null;
+    runningState = null;
+    runningSources.clear();
     connections.clear();
     await closingStream?.close();
 }

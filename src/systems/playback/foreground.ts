@@ -1,22 +1,19 @@
-import { AppState, type NativeEventSubscription } from "react-native";
+import { isInForeground$ } from "@/systems/connection/connection";
+import type { Disposer } from "@/utils/disposers";
 
 const deferredCallbacks = new Set<() => void>();
 
-export function isInBackground(): boolean {
-    return AppState.currentState === "background";
-}
-
 /** Runs callback now, or once when the app returns to the foreground, so a locked phone renders nothing. */
 export function runInForeground(callback: () => void): void {
-    if (isInBackground()) {
-        deferredCallbacks.add(callback);
-    } else {
+    if (isInForeground$.peek()) {
         callback();
+    } else {
+        deferredCallbacks.add(callback);
     }
 }
 
-export function observeForeground(): NativeEventSubscription {
-    return AppState.addEventListener("change", () => {
+export function observeForeground(): Disposer {
+    return isInForeground$.onChange(() => {
         const callbacks = [...deferredCallbacks];
         deferredCallbacks.clear();
         callbacks.forEach(runInForeground);

@@ -1,7 +1,7 @@
 import { observable } from "@legendapp/state";
 import type { SoundscapeNote } from "@/audio/soundscape/engine";
 import type { ControlValues } from "@/audio/soundscape/mix";
-import { isInBackground } from "@/systems/playback/foreground";
+import { isInForeground$ } from "@/systems/connection/connection";
 import type { Disposer } from "@/utils/disposers";
 
 export interface UpcomingNote extends Omit<SoundscapeNote, "startTime"> {
@@ -20,7 +20,7 @@ export function subscribeToNotes(listener: (note: UpcomingNote) => void): Dispos
 }
 
 export function publishNote({ layer, strength, midiNote, startTime }: SoundscapeNote, currentTime: number): void {
-    if (isInBackground()) {
+    if (!isInForeground$.peek()) {
         return;
     }
     for (const listener of noteListeners) {

@@ -3,9 +3,9 @@ import type { Href } from "expo-router";
 import type { MediaPlayer, MediaPlayerEvent, MediaSource } from "@/services/audio/audioServices";
 import { getServices } from "@/services/services";
 import { audioStatus$, stopAllSources } from "@/systems/audio/audioRuntime";
+import { isInForeground$ } from "@/systems/connection/connection";
 import { requestConfirmation } from "@/systems/overlays/confirmation";
 import { presentToast } from "@/systems/overlays/toast";
-import { isInBackground } from "@/systems/playback/foreground";
 import { recording$ } from "@/systems/takes/recording";
 import { combineDisposers, type Disposer } from "@/utils/disposers";
 
@@ -70,7 +70,7 @@ function handlePlayerEvent(event: MediaPlayerEvent): void {
             }
             break;
         case "progress":
-            if (!isLoading && !isInBackground()) {
+            if (!isLoading && isInForeground$.peek()) {
                 media$.assign({ positionSec: event.positionSec, durationSec: event.durationSec });
             }
             break;

@@ -1,4 +1,4 @@
-import { type Observable, ObservableHint, type OpaqueObject, observable, observe } from "@legendapp/state";
+import { ObservableHint, type OpaqueObject, observable, observe } from "@legendapp/state";
 import type { Href } from "expo-router";
 import { formatKeyName } from "@/music/spelling";
 import type { LockScreenState, SoundMetadata } from "@/services/audio/audioServices";
@@ -8,13 +8,15 @@ import { playbackStatus$, stopSoundscape } from "@/systems/playback/transport";
 import { getCoverAsset } from "@/systems/soundscape/covers";
 import { soundscape$ } from "@/systems/soundscape/soundscape";
 import { recording$ } from "@/systems/takes/recording";
-import type { Disposer } from "@/utils/disposers";
+import { combineDisposers, type Disposer } from "@/utils/disposers";
 
 export interface NowPlaying extends SoundMetadata {
     /** Pathname of the screen that controls the sound. The strip opens it, and hides while it shows. */
     href: Href;
     stop: () => void;
 }
+
+export const nowPlaying$ = observable<OpaqueObject<NowPlaying> | null>(null);
 
 const toolkitSound$ = observable<OpaqueObject<NowPlaying> | null>(null);
 
@@ -50,11 +52,6 @@ function getMediaSound(): NowPlaying | null {
     return item && media$.status.get() !== "failed" ? { ...item, stop: stopMedia } : null;
 }
 
-export const nowPlaying$: Observable<OpaqueObject<NowPlaying> | null> = observable(() => {
-    const sound = getSoundscapeSound() ?? toolkitSound$.get() ?? getMediaSound();
-    return sound && ObservableHint.opaque(sound);
-});
-
 export function stopNowPlaying(): void {
     nowPlaying$.peek()?.stop();
 }
@@ -70,8 +67,15 @@ function getLockScreenState(): LockScreenState | null {
     return { title, subtitle, artwork, isPlaying: !soundscapeSound || playbackStatus$.get() === "playing" };
 }
 
-export function mirrorToLockScreen(): Disposer {
-    return observe(() => {
-        void getServices().audioSession.setLockScreen(getLockScreenState());
-    });
+/** Derives the strip and the lock screen from the same state, so they always agree. */
+export function observeNowPlaying(): Disposer {
+    return combineDisposers([
+        observe(() => {
+            const sound = getSoundscapeSound() ?? toolkitSound$.get() ?? getMediaSound();
+            nowPlaying$.set(sound && ObservableHint.opaque(sound));
+        }),
+        observe(() => {
+            void getServices().audioSession.setLockScreen(getLockScreenState());
+        }),
+    ]);
 }

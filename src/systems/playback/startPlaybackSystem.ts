@@ -3,7 +3,7 @@ import { audioSettings$ } from "@/systems/audio/audioSettings";
 import { observeAudioSession } from "@/systems/audio/interruptions";
 import { observeForeground } from "@/systems/playback/foreground";
 import { observeMediaInterruptions, stopMedia } from "@/systems/playback/media";
-import { mirrorToLockScreen } from "@/systems/playback/nowPlaying";
+import { observeNowPlaying } from "@/systems/playback/nowPlaying";
 import { runSleepTimer } from "@/systems/playback/sleepTimer";
 import { observeSoundscapeSettings, playbackStatus$ } from "@/systems/playback/transport";
 import { followPlaybackStatus } from "@/systems/takes/recording";
@@ -19,7 +19,7 @@ export function startPlaybackSystem(): Disposer {
         observeSoundscapeSettings(),
         observeMediaInterruptions(),
         runSleepTimer(),
-        mirrorToLockScreen(),
+        observeNowPlaying(),
         playbackStatus$.onChange(followPlaybackStatus),
         audioSettings$.playsUnderOtherApps.onChange(applyAudioStatus),
     ]);

@@ -111,7 +111,12 @@ const soundscapeSource: SoundSource = {
 
 /** Starts a new piece, or resumes a paused one. */
 export function playSoundscape(): void {
-    if (playbackStatus$.peek() !== "playing") {
+    const status = playbackStatus$.peek();
+    if (status === "stopped") {
+        // The previous piece may still be fading out, and only a newly acquired source gets onRunning.
+        releaseAudio(soundscapeSource);
+    }
+    if (status !== "playing") {
         playbackStatus$.set("starting");
         acquireAudio(soundscapeSource);
     }

@@ -114,7 +114,12 @@ export function endRecording(reason: RecordingEndReason): void {
     recorder = null;
     recording$.set({ isActive: false, elapsedSec: 0 });
     capture?.stop();
-    file.close();
+    try {
+        file.close();
+    } catch (error) {
+        // Every counted frame is already written, so the take is kept.
+        console.warn(`Closing ${take.path} failed`, error);
+    }
     if (frameCount > 0) {
         storeTake({ ...take, frameCount, peaks: writer.getPeaks() });
     } else {
