@@ -16,7 +16,7 @@ pub use transport::{Mailer, SmtpMailer};
 use uuid::Uuid;
 
 use crate::{
-    bookings::{self, BookingEvent},
+    bookings::{self, BookingEvent, BookingStatus},
     error::ApiResult,
     mentorship::find_application,
     offers::get_settings,
@@ -50,7 +50,7 @@ pub(crate) async fn send_email(state: &AppState, email: Email) -> ApiResult<()> 
     Ok(state.mailer.send_message(message).await?)
 }
 
-/// `None` if the student's data was erased, or a later e-mail about the same booking supersedes this one.
+/// `None` if the student's data was erased, the session is over, or a later e-mail supersedes this one.
 async fn compose_draft(state: &AppState, email: Email) -> ApiResult<Option<Draft>> {
     let settings = get_settings(&state.pool).await?;
     Ok(match email {
@@ -60,7 +60,8 @@ async fn compose_draft(state: &AppState, email: Email) -> ApiResult<Option<Draft
                 Email::BookingToArtist(_) => artist::compose_booking_notice,
                 _ => student::compose_booking_notice,
             };
-            let student = booking.student.as_ref().filter(|_| booking.revision == notice.revision);
+            let is_current = booking.revision == notice.revision && booking.status != BookingStatus::Completed;
+            let student = booking.student.as_ref().filter(|_| is_current);
             student.map(|student| compose(state, &settings, &booking, student, notice.event))
         }
         Email::ApplicationToStudent { application_id } => {

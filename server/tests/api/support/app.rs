@@ -25,7 +25,7 @@ pub struct TestApp {
     pub gateway: Arc<FakeGateway>,
     pub database: TestDatabase,
     /// Keeps cookies and follows no redirect.
-    client: Client,
+    pub(super) client: Client,
     _media_directory: TempDir,
 }
 
@@ -67,6 +67,12 @@ impl TestApp {
 
     pub fn post(&self, path: &str) -> RequestBuilder {
         self.request(Method::POST, path)
+    }
+
+    /// Every row of every table, as text.
+    pub async fn dump_database(&self) -> String {
+        let query = sqlx::query_scalar("SELECT database_to_xml(false, false, '')::text");
+        query.fetch_one(&self.state.pool).await.unwrap()
     }
 
     /// Runs the jobs that are due on the fake clock. The apalis worker cannot: it reads the database's clock.

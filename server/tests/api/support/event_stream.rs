@@ -1,6 +1,7 @@
 use reqwest::{RequestBuilder, Response};
+use slowlight_server::events::{Change, notify};
 
-use super::WAIT_TIMEOUT;
+use super::{TestApp, WAIT_TIMEOUT};
 
 pub struct EventStream {
     response: Response,
@@ -18,6 +19,16 @@ impl EventStream {
     /// The data of the next event, or `None` once the server has ended the stream.
     pub async fn read_event(&mut self) -> Option<String> {
         tokio::time::timeout(WAIT_TIMEOUT, self.read_data_line()).await.expect("no event arrived")
+    }
+
+    /// Every event caused so far. Notifications arrive in order, so a `resync` sent now marks the end.
+    pub async fn drain_events(&mut self, app: &TestApp) -> Vec<String> {
+        notify(&app.state.pool, Change::Unknown).await.unwrap();
+        let mut events = Vec::new();
+        while let Some(event) = self.read_event().await.filter(|event| event != "resync") {
+            events.push(event);
+        }
+        events
     }
 
     async fn read_data_line(&mut self) -> Option<String> {

@@ -20,9 +20,25 @@ impl TestResponse {
     }
 
     #[track_caller]
-    pub fn assert_error(&self, expected_status: StatusCode, expected_code: &str) {
+    pub fn expect_json(&self, expected_status: StatusCode) -> Value {
         assert_eq!(self.status, expected_status, "{}", self.text());
-        assert_eq!(self.json()["code"], expected_code);
+        self.json()
+    }
+
+    #[track_caller]
+    pub fn assert_error(&self, expected_status: StatusCode, expected_code: &str) {
+        assert_eq!(self.expect_json(expected_status)["code"], expected_code);
+    }
+
+    #[track_caller]
+    pub fn assert_conflict(&self, expected_code: &str) {
+        self.assert_error(StatusCode::CONFLICT, expected_code);
+    }
+
+    #[track_caller]
+    pub fn assert_invalid_field(&self, expected_field: &str) {
+        self.assert_error(StatusCode::UNPROCESSABLE_ENTITY, "invalid_input");
+        assert_eq!(self.json()["field"], expected_field);
     }
 }
 

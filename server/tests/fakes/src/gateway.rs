@@ -1,12 +1,6 @@
-use std::{
-    collections::HashMap,
-    sync::{
-        Mutex,
-        atomic::{AtomicBool, Ordering},
-    },
-};
+use std::{collections::HashMap, future, sync::Mutex};
 
-use anyhow::ensure;
+use anyhow::bail;
 use async_trait::async_trait;
 use chrono::{DateTime, TimeDelta, Utc};
 use slowlight_server::payments::{CheckoutRequest, CheckoutStatus, PaymentGateway, PaymentMethod, RefundStatus};
@@ -22,16 +16,23 @@ pub struct FakeCheckout {
     pub refund_call_count: usize,
 }
 
+/// How a call fails after it has taken effect.
+#[derive(Clone, Copy)]
+pub enum GatewayFault {
+    Timeout,
+    Hang,
+}
+
 /// A hosted checkout in memory, which a test or the development checkout page approves or declines.
 pub struct FakeGateway {
     public_url: Url,
     checkouts: Mutex<HashMap<Uuid, FakeCheckout>>,
-    is_timing_out: AtomicBool,
+    fault: Mutex<Option<GatewayFault>>,
 }
 
 impl FakeGateway {
     pub fn new(public_url: Url) -> Self {
-        Self { public_url, checkouts: Mutex::default(), is_timing_out: AtomicBool::new(false) }
+        Self { public_url, checkouts: Mutex::default(), fault: Mutex::default() }
     }
 
     pub fn list_checkouts(&self) -> Vec<FakeCheckout> {
@@ -51,14 +52,17 @@ impl FakeGateway {
         }
     }
 
-    /// While set, each call takes effect but its response is lost.
-    pub fn set_timing_out(&self, is_timing_out: bool) {
-        self.is_timing_out.store(is_timing_out, Ordering::SeqCst);
+    pub fn set_fault(&self, fault: Option<GatewayFault>) {
+        *self.fault.lock().unwrap() = fault;
     }
 
-    fn send_response<T>(&self, response: T) -> anyhow::Result<T> {
-        ensure!(!self.is_timing_out.load(Ordering::SeqCst), "payment gateway timed out");
-        Ok(response)
+    async fn send_response<T>(&self, response: T) -> anyhow::Result<T> {
+        let fault = *self.fault.lock().unwrap();
+        match fault {
+            None => Ok(response),
+            Some(GatewayFault::Timeout) => bail!("payment gateway timed out"),
+            Some(GatewayFault::Hang) => future::pending().await,
+        }
     }
 }
 
@@ -76,16 +80,17 @@ impl PaymentGateway for FakeGateway {
         let payment_id = request.payment_id;
         let checkout = FakeCheckout { request, status: CheckoutStatus::Pending, refund_call_count: 0 };
         self.checkouts.lock().unwrap().entry(payment_id).or_insert(checkout);
-        self.send_response(self.public_url.join(&format!("/dev/checkout/{payment_id}"))?)
+        self.send_response(self.public_url.join(&format!("/dev/checkout/{payment_id}"))?).await
     }
 
     async fn get_status(&self, payment_id: Uuid) -> anyhow::Result<CheckoutStatus> {
         // A restart of the development server forgets its checkouts.
-        self.send_response(self.find_checkout(payment_id).map_or(CheckoutStatus::Declined, |checkout| checkout.status))
+        let status = self.find_checkout(payment_id).map_or(CheckoutStatus::Declined, |checkout| checkout.status);
+        self.send_response(status).await
     }
 
     async fn refund_payment(&self, payment_id: Uuid) -> anyhow::Result<RefundStatus> {
         self.checkouts.lock().unwrap().entry(payment_id).and_modify(|checkout| checkout.refund_call_count += 1);
-        self.send_response(RefundStatus::Refunded)
+        self.send_response(RefundStatus::Refunded).await
     }
 }

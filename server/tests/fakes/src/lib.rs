@@ -5,5 +5,5 @@ mod gateway;
 mod mailer;
 
 pub use config::{MAIL_FROM, RAISED_RATE_LIMIT, SECRET_KEY, create_config};
-pub use gateway::{FakeCheckout, FakeGateway};
+pub use gateway::{FakeCheckout, FakeGateway, GatewayFault};
 pub use mailer::{FakeMailer, SentEmail};

@@ -1,0 +1,17 @@
+mod applications;
+mod availability;
+mod booking_page;
+mod bookings;
+mod cancellation;
+mod emails;
+mod erasure;
+mod holds;
+mod idempotency;
+mod manual_payment;
+mod offers;
+mod outages;
+mod payments;
+mod races;
+mod rate_limits;
+mod reschedule;
+mod validation;
