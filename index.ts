@@ -1,5 +1,7 @@
 import { registerApp } from "@/registerApp";
+import { defineMessageCheckTask } from "@/services/content/localPushGateway";
 import { createDeviceServices } from "@/services/deviceServices";
+import { checkMessagesInBackground } from "@/systems/content/refreshContent";
 
 const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiBaseUrl) {
@@ -7,3 +9,4 @@ if (!apiBaseUrl) {
 }
 
 registerApp(createDeviceServices(apiBaseUrl));
+defineMessageCheckTask(checkMessagesInBackground);

@@ -12,6 +12,8 @@ export interface Layout {
     isLandscape: boolean;
     isPhoneLandscape: boolean;
     isTwoPane: boolean;
+    /** A phone in landscape, or a small one in portrait. */
+    isShort: boolean;
     /** True when the system's text size needs grids to drop columns and rows to stack. */
     hasLargeText: boolean;
     /** 0 on a phone. */
@@ -34,6 +36,7 @@ export function useLayout(): Layout {
         isLandscape,
         isPhoneLandscape: isLandscape && !isTablet,
         isTwoPane: contentWidth >= MIN_TWO_PANE_WIDTH,
+        isShort: height < MIN_TABLET_SIDE,
         hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
         sidebarWidth,
         contentWidth,

@@ -19,7 +19,7 @@ type PanelId = (typeof PANEL_OPTIONS)[number]["value"];
 
 export function PhonePanels(): ReactElement {
     const [panelId, setPanelId] = useState<PanelId>("layers");
-    const { hasLargeText } = useLayout();
+    const { hasLargeText, isShort } = useLayout();
 
     return (
         <>
@@ -28,7 +28,7 @@ export function PhonePanels(): ReactElement {
             </View>
             <ScrollView key={panelId} alwaysBounceVertical={false} contentContainerClassName="gap-4 px-4 py-2">
                 {panelId === "layers" && (
-                    <Grid columnCount={hasLargeText ? 1 : 2} gap={8}>
+                    <Grid columnCount={hasLargeText ? 1 : 2} gap={isShort ? 6 : 8}>
                         {LAYER_IDS.map((layerId) => (
                             <LayerSlider key={layerId} layerId={layerId} />
                         ))}

@@ -4,6 +4,7 @@ import { BackButton } from "@/components/BackButton";
 import { IconButton } from "@/components/IconButton";
 import { Scrim } from "@/components/Scrim";
 import { useContentInsets } from "@/hooks/useContentInsets";
+import { useLayout } from "@/hooks/useLayout";
 import { SoundscapeVisualizer } from "@/screens/soundscape/SoundscapeVisualizer";
 import { openRoute } from "@/utils/navigation";
 
@@ -15,11 +16,12 @@ interface SoundscapeHeroProps {
 
 export function SoundscapeHero({ style, children }: SoundscapeHeroProps): ReactElement {
     const { paddingTop, paddingLeft } = useContentInsets();
+    const { isPhoneLandscape } = useLayout();
 
     return (
         <View className="justify-between" style={[{ paddingTop, paddingLeft }, style]}>
             <SoundscapeVisualizer />
-            <Scrim />
+            <Scrim className={isPhoneLandscape ? "h-56" : undefined} />
             <View className="flex-row justify-between px-4 py-2">
                 <BackButton />
                 <IconButton icon="expand-outline" label="Full screen" onPress={() => openRoute("/visualizer")} />

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import type { LayerId } from "@/audio/soundscape/mix";
 import { Slider } from "@/components/Slider";
 import { Text } from "@/components/Text";
+import { useLayout } from "@/hooks/useLayout";
 import { AnimateToggle } from "@/screens/soundscape/controls/AnimateToggle";
 import { LevelFill } from "@/screens/soundscape/controls/LevelFill";
 import { useControlSlider } from "@/screens/soundscape/controls/useControlSlider";
@@ -13,12 +14,15 @@ import { mergeClasses } from "@/utils/mergeClasses";
 export function LayerSlider({ layerId }: { layerId: LayerId }): ReactElement {
     const { sliderProps, livePosition } = useControlSlider(layerId);
     const { label, value } = sliderProps;
+    const { isShort } = useLayout();
 
     return (
-        <View className="flex-row overflow-hidden rounded-control bg-white/5">
+        <View
+            className={mergeClasses("flex-row overflow-hidden rounded-control bg-white/5", !isShort && "min-h-[50px]")}
+        >
             <Slider
                 {...sliderProps}
-                className="min-h-[50px] flex-1 flex-row items-center justify-between border-canvas border-r pr-2 pl-3"
+                className="flex-1 flex-row items-center justify-between border-canvas border-r pr-2 pl-3"
             >
                 <LevelFill position={livePosition} color={LAYER_COLORS[layerId]} />
                 <Text className={mergeClasses("font-medium", value === 0 && "text-muted")}>{label}</Text>
