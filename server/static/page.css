@@ -271,4 +271,5 @@ dl {
     color: var(--muted);
     font-size: 0.8125rem;
     text-align: center;
+    text-wrap: balance;
 }

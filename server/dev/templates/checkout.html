@@ -12,8 +12,8 @@
         <p class="amount">{{ checkout.request.price }}</p>
     </div>
     <div class="actions">
-        <button class="button primary" name="is_approved" value="true">Approve</button>
-        <button class="button danger" name="is_approved" value="false">Decline</button>
+        <button type="submit" class="button primary" name="is_approved" value="true">Approve</button>
+        <button type="submit" class="button danger" name="is_approved" value="false">Decline</button>
     </div>
 </form>
 <p class="footnote">This page exists only in development. No money moves.</p>

@@ -1,6 +1,6 @@
 use super::{
     invite::create_event_invite,
-    message::{Draft, Labelled},
+    message::{Draft, Labelled, list_booking_details},
 };
 use crate::{
     bookings::{Booking, BookingEvent, CancellationReason, Student},
@@ -27,18 +27,13 @@ pub(super) fn compose_booking_notice(
         subject: format!("{heading}: {}, {}", student.name, time_zone.format_date_time(booking.starts_at)),
         heading,
         paragraphs: booking.cancellation_reason.map(describe_reason).into_iter().map(str::to_owned).collect(),
-        details: vec![
-            Labelled::new("Student", &student.name),
-            Labelled::new("E-mail", &student.email),
-            Labelled::new("Date", time_zone.format_date(booking.starts_at)),
-            Labelled::new("Time", booking.format_time_range(time_zone)),
-        ],
+        details: vec![Labelled::new("Student", &student.name), Labelled::new("E-mail", &student.email)],
         quotation: (!student.goals.is_empty()).then(|| Labelled::new("Goals", &student.goals)),
         button: Some(create_back_office_link(state, &format!("/admin/bookings/{}", booking.id))),
         ..Draft::default()
     };
+    draft.details.extend(list_booking_details(booking, time_zone));
     if let Some(payment) = &booking.payment {
-        draft.details.push(Labelled::new("Payment", format!("{}, reference {}", payment.price(), payment.reference)));
         if event == BookingEvent::PaymentRequested {
             let deadline = time_zone.format_date_time(payment.deadline_at);
             draft.paragraphs.push(format!("Unless you mark it paid by {deadline}, the time is released."));

@@ -6,6 +6,7 @@ use lettre::{
 use uuid::Uuid;
 
 use super::invite::Invite;
+use crate::{bookings::Booking, input::TimeZone};
 
 /// The parts of a message, in the order in which the text and HTML templates show them.
 #[derive(Default)]
@@ -46,6 +47,17 @@ impl Labelled {
     pub fn new(label: &'static str, value: impl ToString) -> Self {
         Self { label, value: value.to_string() }
     }
+}
+
+pub(super) fn list_booking_details(booking: &Booking, time_zone: &TimeZone) -> Vec<Labelled> {
+    let mut details = vec![
+        Labelled::new("Date", time_zone.format_date(booking.starts_at)),
+        Labelled::new("Time", booking.format_time_range(time_zone)),
+    ];
+    if let Some(payment) = &booking.payment {
+        details.extend([Labelled::new("Price", payment.price()), Labelled::new("Reference", &payment.reference)]);
+    }
+    details
 }
 
 impl Draft {

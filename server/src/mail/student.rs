@@ -2,7 +2,7 @@
 
 use super::{
     invite::create_event_invite,
-    message::{Draft, Labelled},
+    message::{Draft, Labelled, list_booking_details},
 };
 use crate::{
     bookings::{Booking, BookingEvent, Student, get_page_url},
@@ -25,21 +25,16 @@ pub(super) fn compose_booking_notice(
         subject: format!("{heading}: {}", time_zone.format_date_time(booking.starts_at)),
         heading,
         paragraphs: format_paragraphs(booking, event),
-        details: vec![
-            Labelled::new("Date", time_zone.format_date(booking.starts_at)),
-            Labelled::new("Time", booking.format_time_range(time_zone)),
-        ],
+        details: list_booking_details(booking, time_zone),
         footer_link: Some(Labelled::new("View your booking", get_page_url(&state.config, student))),
         invite: create_event_invite(state, booking, event, &student.email),
         ..Draft::default()
     };
-    if let Some(payment) = &booking.payment {
-        draft.details.push(Labelled::new("Price", payment.price()));
-        draft.details.push(Labelled::new("Reference", &payment.reference));
-        if event == BookingEvent::PaymentRequested {
-            draft.details.push(Labelled::new("Pay by", time_zone.format_date_time(payment.deadline_at)));
-            draft.quotation = Some(Labelled::new("How to pay", &settings.payment_instructions));
-        }
+    if let Some(payment) = &booking.payment
+        && event == BookingEvent::PaymentRequested
+    {
+        draft.details.push(Labelled::new("Pay by", time_zone.format_date_time(payment.deadline_at)));
+        draft.quotation = Some(Labelled::new("How to pay", &settings.payment_instructions));
     }
     if let Some(meeting_url) = booking.revealed_meeting_url() {
         draft.button = Some(Labelled::new("Join the call", meeting_url));

@@ -1,8 +1,9 @@
 use std::time::Duration;
 
-use anyhow::{Context, anyhow};
+use anyhow::{Context, anyhow, ensure};
 use async_trait::async_trait;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
+use url::Url;
 
 const SEND_TIMEOUT: Duration = Duration::from_secs(20);
 
@@ -16,6 +17,9 @@ pub struct SmtpMailer(AsyncSmtpTransport<Tokio1Executor>);
 
 impl SmtpMailer {
     pub fn from_url(url: &str) -> anyhow::Result<Self> {
+        let parsed_url = Url::parse(url)?;
+        let is_encrypted = parsed_url.scheme() == "smtps" || parsed_url.query() == Some("tls=required");
+        ensure!(is_encrypted || parsed_url.password().is_none(), "a URL with a password needs smtps or ?tls=required");
         Ok(Self(AsyncSmtpTransport::<Tokio1Executor>::from_url(url)?.build()))
     }
 }

@@ -78,15 +78,15 @@
         </p>
         <div class="actions">
             <a class="button" href="/booking/{{ access_token }}">Keep it</a>
-            <button class="button danger">Yes, cancel it</button>
+            <button type="submit" class="button danger">Yes, cancel it</button>
         </div>
     </form>
 </details>
 {% endif %}
 
-<p class="footnote">
-    {% if booking.status == BookingStatus::Confirmed %}{{ booking.describe_change_deadline(now.clone()) }}{% endif %}
-    Anyone with this link can see this page, so keep it to yourself.
-</p>
+{% if booking.status == BookingStatus::Confirmed %}
+<p class="footnote">{{ booking.describe_change_deadline(now.clone()) }}</p>
+{% endif %}
+<p class="footnote">This link is private, so keep it to yourself.</p>
 <p class="footnote">Questions? Write to <a href="mailto:{{ contact_email }}">{{ contact_email }}</a>.</p>
 {% endblock %}

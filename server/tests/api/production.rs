@@ -29,6 +29,7 @@ async fn invalid_configuration_stops_the_start_and_names_the_variable() {
         ("PUBLIC_URL", "https://example.com/api"),
         ("SECRET_KEY", "short"),
         ("SMTP_URL", "mail.example.com"),
+        ("SMTP_URL", "smtp://user:password@mail.example.com"),
         ("MAIL_FROM", "Slowlight"),
         ("HOURLY_HOLDS_PER_IP", "0"),
     ] {

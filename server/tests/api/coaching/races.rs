@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use chrono::TimeDelta;
 use futures_util::{StreamExt, future::join_all, stream};
 use reqwest::StatusCode;
@@ -90,7 +92,7 @@ async fn booking_racing_a_withdrawal_has_one_winner() {
 
         // The growing delay moves the withdrawal from before the booking's transaction to after it.
         let (response, withdrawal) = tokio::join!(device.submit_form("/bookings", &form), async {
-            tokio::time::sleep(std::time::Duration::from_millis(round_index as u64)).await;
+            tokio::time::sleep(Duration::from_millis(round_index as u64)).await;
             withdraw_slot(&app.state, slot_id).await
         });
 
