@@ -58,6 +58,14 @@ impl Job {
             _ => UNLIMITED_ATTEMPTS,
         }
     }
+
+    /// Higher runs first, so that a backlog for a slow mail server does not delay payments.
+    fn priority(&self) -> usize {
+        match self {
+            Self::SendEmail(_) => 0,
+            _ => 1,
+        }
+    }
 }
 
 /// Call this in the transaction that causes the job, so that both commit or neither does.
@@ -65,7 +73,11 @@ pub async fn enqueue_job(connection: &mut PgConnection, job: Job, run_at: DateTi
     // apalis stores whole seconds. Rounding up keeps a job from running before `run_at`.
     let run_at_seconds = u64::try_from(run_at.timestamp_millis()).unwrap_or(0).div_ceil(1000);
     let payload = serde_json::to_vec(&job).context("cannot serialize job")?;
-    let task = TaskBuilder::new(payload).run_at_timestamp(run_at_seconds).max_attempts(job.max_attempts()).build();
+    let task = TaskBuilder::new(payload)
+        .run_at_timestamp(run_at_seconds)
+        .max_attempts(job.max_attempts())
+        .priority(job.priority())
+        .build();
     apalis_postgres::queries::push_tasks(connection, QUEUE, vec![task]).await.map_err(|error| match error {
         apalis_postgres::Error::Database(error) => error.into(),
         error => anyhow::Error::new(error).into(),

@@ -124,6 +124,34 @@ async fn later_invites_keep_the_uid_and_raise_the_sequence() {
 }
 
 #[tokio::test]
+async fn job_that_runs_twice_reuses_its_message_id() {
+    let app = TestApp::spawn_coaching().await;
+    app.create_booking(SlotKind::Consult).await;
+    let artist_email = app.deliver_emails(ARTIST_EMAIL).await.remove(0);
+
+    sqlx::query("UPDATE apalis.jobs SET status = 'Pending'").execute(&app.state.pool).await.unwrap();
+
+    let emails = app.deliver_emails(STUDENT_EMAIL).await;
+    assert_eq!(emails[0].message_id, emails[1].message_id);
+    assert_ne!(emails[0].message_id, artist_email.message_id);
+}
+
+#[tokio::test]
+async fn uncommon_addresses_receive_email() {
+    let app = TestApp::spawn().await;
+
+    for (typed, expected) in [
+        ("first.o'last+tag@example.com", "first.o'last+tag@example.com"),
+        ("schüler@example.com", "schüler@example.com"),
+        ("student@bücher.example", "student@xn--bcher-kva.example"),
+    ] {
+        app.create_device().submit_form("/applications", &set_field(create_application_form(), "email", typed)).await;
+
+        assert_eq!(app.deliver_emails(expected).await.len(), 1, "{typed}");
+    }
+}
+
+#[tokio::test]
 async fn reminder_is_sent_a_day_ahead() {
     let app = TestApp::spawn_coaching().await;
     app.create_booking(SlotKind::Consult).await;

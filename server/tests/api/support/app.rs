@@ -95,7 +95,7 @@ impl TestApp {
         sqlx::query_as(
             "SELECT id, job, attempts + 1 FROM apalis.jobs
             WHERE run_at <= $1 AND (status = 'Pending' OR (status = 'Failed' AND attempts < max_attempts))
-            ORDER BY run_at, id LIMIT 1",
+            ORDER BY priority DESC, run_at, id LIMIT 1",
         )
         .bind(self.state.clock.now())
         .fetch_optional(&self.state.pool)
