@@ -10,7 +10,7 @@ use axum_extra::{
     TypedHeader,
     headers::{CacheControl, ETag, HeaderMapExt, IfNoneMatch},
 };
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, Datelike, Utc};
 use serde::Serialize;
 use serde_with::{DeserializeFromStr, SerializeDisplay};
 use uuid::Uuid;
@@ -118,6 +118,9 @@ impl FromStr for Cursor {
                 id: id.parse().ok()?,
             })
         });
-        cursor.ok_or_else(|| InvalidValue::new("cursor must be the nextCursor of an earlier page"))
+        // PostgreSQL's timestamps start later than chrono's.
+        cursor
+            .filter(|cursor| cursor.published_at.year() > 0)
+            .ok_or_else(|| InvalidValue::new("cursor must be the nextCursor of an earlier page"))
     }
 }

@@ -1,6 +1,6 @@
 use std::time::Duration;
 
-use crate::{rate_limit, slots, state::AppState};
+use crate::{media, rate_limit, slots, state::AppState};
 
 const CLEANUP_INTERVAL: Duration = Duration::from_hours(1);
 
@@ -24,5 +24,6 @@ pub async fn delete_expired_rows(state: &AppState) -> sqlx::Result<()> {
     .execute(&state.pool)
     .await?;
     slots::clear_expired_holds(state).await?;
+    media::delete_expired_media(state).await?;
     rate_limit::delete_expired_counters(state).await
 }

@@ -1,1 +1,11 @@
-//! Tests of the content API and of media.
+mod audio_fixtures;
+mod collections;
+pub mod fixtures;
+mod images;
+mod media_cleanup;
+mod media_delivery;
+mod messages;
+mod previews;
+mod publishing;
+mod sync;
+mod uploads;
