@@ -5,7 +5,8 @@ use axum::{
     extract::{DefaultBodyLimit, Request},
     http::{HeaderValue, header},
     middleware::{self, Next},
-    response::Response,
+    response::{Redirect, Response},
+    routing::get,
 };
 use tower_http::{
     catch_panic::CatchPanicLayer,
@@ -63,6 +64,7 @@ pub fn create_router(state: &AppState) -> Router {
         // Any origin is safe here: the API's only credential is a header, which a browser never adds by itself.
         .layer(CorsLayer::permissive().max_age(CORS_MAX_AGE))
         .nest("/admin", admin::create_router(state))
+        .route("/admin/", get(Redirect::permanent("/admin")))
         .layer(SetResponseHeaderLayer::overriding(header::X_CONTENT_TYPE_OPTIONS, HeaderValue::from_static("nosniff")))
         .layer(CatchPanicLayer::new())
         .layer(trace)

@@ -4,6 +4,7 @@ use axum::{Router, http::header, routing::get};
 
 use crate::state::AppState;
 
+const PAGE_STYLESHEET: &str = concat!(include_str!("../static/theme.css"), include_str!("../static/page.css"));
 const ADMIN_STYLESHEET: &str = concat!(
     include_str!("../static/theme.css"),
     include_str!("../static/admin/base.css"),
@@ -18,7 +19,7 @@ const ADMIN_STYLESHEET: &str = concat!(
 
 /// Path, content type and content.
 const FILES: &[(&str, &str, &[u8])] = &[
-    ("/static/page.css", "text/css; charset=utf-8", include_bytes!("../static/page.css")),
+    ("/static/page.css", "text/css; charset=utf-8", PAGE_STYLESHEET.as_bytes()),
     ("/static/inter-400.woff2", "font/woff2", include_bytes!("../static/inter-400.woff2")),
     ("/static/inter-600.woff2", "font/woff2", include_bytes!("../static/inter-600.woff2")),
     ("/static/inter-700.woff2", "font/woff2", include_bytes!("../static/inter-700.woff2")),

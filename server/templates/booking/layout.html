@@ -6,6 +6,7 @@
     <meta name="robots" content="noindex">
     <meta name="theme-color" content="#111111">
     <title>{% block title %}{% endblock %} · Slowlight</title>
+    <link rel="icon" href="/static/admin/favicon.png">
     <link rel="stylesheet" href="/static/page.css">
 </head>
 <body>
