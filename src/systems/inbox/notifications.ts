@@ -53,9 +53,12 @@ export async function setTopicEnabled(topic: MessageTopic, isEnabled: boolean): 
         pushToken: pushToken ?? createUuid(),
         topics: MESSAGE_TOPICS.filter((candidate) => (candidate === topic ? isEnabled : topics.includes(candidate))),
     });
-    if (isEnabled && !hasNotificationPermission$.peek()) {
+    if (isEnabled) {
+        const { notifications } = getServices();
         hasNotificationPermission$.set(null);
-        hasNotificationPermission$.set(await getServices().notifications.requestPermission());
+        hasNotificationPermission$.set(
+            (await notifications.hasPermission()) || (await notifications.requestPermission()),
+        );
     }
     await updateRegistration();
 }
