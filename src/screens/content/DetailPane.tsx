@@ -8,7 +8,7 @@ export function DetailPane({ children, ...backdropProps }: BackdropProps & { chi
     const { isTablet, isLandscape } = useLayout();
 
     return (
-        <ScrollView contentContainerClassName="grow">
+        <ScrollView tabIndex={0} contentContainerClassName="grow">
             <Backdrop {...backdropProps} />
             <View className={isTablet && isLandscape ? "p-8" : "p-5"}>{children}</View>
         </ScrollView>

@@ -50,7 +50,7 @@ export function DetailScreen({ title, actions, children, ...backdropProps }: Det
                     {actions}
                 </View>
             </View>
-            <Animated.ScrollView onScroll={handleScroll} contentContainerStyle={{ flexGrow: 1 }}>
+            <Animated.ScrollView tabIndex={0} onScroll={handleScroll} contentContainerStyle={{ flexGrow: 1 }}>
                 <Backdrop {...backdropProps} />
                 <View style={contentInsets}>
                     <View className="px-4 pb-8" style={{ paddingTop: headerHeight }}>

@@ -44,13 +44,18 @@ export function HomeScreen(): ReactElement {
                 {!isTwoPane && <SearchBar />}
                 {newestRelease && <ConnectionNotice />}
                 <View className={mergeClasses("gap-3", isTwoPane && "flex-row")}>
-                    <View className={mergeClasses(isTwoPane && "flex-[3]")}>
-                        <SoundscapeCard variant="home" />
-                    </View>
+                    <SoundscapeCard
+                        variant="home"
+                        className={mergeClasses(isTwoPane && "flex-[3]", isTablet && "min-h-60")}
+                    />
                     {!isTwoPane && <NextSessionCard />}
                     {latestMessage && (
                         <View className={mergeClasses(isTwoPane && "flex-[2]")}>
-                            <MessageCard message={latestMessage} onSelect={({ id }) => openRoute(`/messages/${id}`)} />
+                            <MessageCard
+                                message={latestMessage}
+                                isLarge={isTablet}
+                                onSelect={({ id }) => openRoute(`/messages/${id}`)}
+                            />
                         </View>
                     )}
                 </View>

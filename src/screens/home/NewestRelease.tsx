@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Release } from "@/api/generated";
@@ -7,12 +6,13 @@ import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useLayout } from "@/hooks/useLayout";
+import { BlurredImage } from "@/screens/content/BlurredImage";
 import { ContentImage } from "@/screens/content/ContentImage";
 import { Section } from "@/screens/content/Section";
 import { useCollection } from "@/screens/content/useCollection";
 import { useReleasePreview } from "@/screens/music/useReleasePreview";
 import { describeRelease, describeTracks } from "@/systems/content/descriptions";
-import { applyOpacity } from "@/theme/colors";
+import { mergeClasses } from "@/utils/mergeClasses";
 import { openRoute } from "@/utils/navigation";
 import { getExcerpt } from "@/utils/richText";
 
@@ -25,15 +25,11 @@ export function NewestRelease({ release }: { release: Release }): ReactElement {
     return (
         <Section title="Newest release" action={{ label: "All music", onPress: () => openRoute("/music") }}>
             <Card className="flex-row items-center gap-3 p-2.5 pr-3.5">
-                <LinearGradient
-                    colors={[applyOpacity(cover.accentColor, 0.26), applyOpacity(cover.accentColor, 0.02)]}
-                    start={{ x: 0, y: 0.5 }}
-                    end={{ x: 1, y: 0.5 }}
-                    className="absolute inset-0"
-                />
+                <BlurredImage image={cover} />
+                <View className="absolute inset-0 bg-canvas/70" />
                 <Touchable
                     label={`${title}, ${subtitle}`}
-                    className={`flex-1 flex-row items-center ${isTwoPane ? "gap-5 pr-3" : "gap-3.5"}`}
+                    className={mergeClasses("flex-1 flex-row items-center", isTwoPane ? "gap-5 pr-3" : "gap-3.5")}
                     onPress={() => openRoute(`/releases/${id}`)}
                 >
                     <ContentImage

@@ -11,11 +11,12 @@ import { getExcerpt } from "@/utils/richText";
 
 interface MessageCardProps {
     message: Message;
+    isLarge?: boolean;
     onSelect: (message: Message) => void;
 }
 
 /** A message's title and first paragraph, to be read in place. It fills the height that it is given. */
-export function MessageCard({ message, onSelect }: MessageCardProps): ReactElement {
+export function MessageCard({ message, isLarge, onSelect }: MessageCardProps): ReactElement {
     const isUnread = useValue(() => isMessageUnread(message));
     const timestamp = useListTimestamp(message.publishedAt);
     const topicLabel = TOPICS[message.topic].label;
@@ -33,11 +34,15 @@ export function MessageCard({ message, onSelect }: MessageCardProps): ReactEleme
                 </Text>
                 {isUnread && <View className="size-2 rounded-full bg-link" />}
             </View>
-            <View>
-                <Text variant="lead" numberOfLines={2} className="font-medium">
+            <View className="gap-0.5">
+                <Text variant={isLarge ? "headline" : "heading"} numberOfLines={2} className="font-medium">
                     {message.title}
                 </Text>
-                <Text variant="lead" numberOfLines={3} className="font-light text-white/80">
+                <Text
+                    variant={isLarge ? "lead" : "body"}
+                    numberOfLines={isLarge ? 4 : 3}
+                    className="font-light text-white/80"
+                >
                     {excerpt}
                 </Text>
             </View>

@@ -5,7 +5,7 @@ import type { Message } from "@/api/generated";
 import { Button } from "@/components/Button";
 import { RichText } from "@/components/RichText";
 import { DetailHeading } from "@/screens/content/DetailHeading";
-import { PictureCard } from "@/screens/content/PictureCard";
+import { ItemCard } from "@/screens/content/ItemCard";
 import { Section } from "@/screens/content/Section";
 import { MessageCard } from "@/screens/inbox/MessageCard";
 import { TOPICS } from "@/screens/inbox/topics";
@@ -15,7 +15,6 @@ import { findRelatedItem } from "@/systems/inbox/relatedItem";
 import { openWebPage } from "@/systems/links/openLink";
 import { formatClockTime, formatDate } from "@/systems/time/formatTime";
 import { timeSettings$ } from "@/systems/time/timeSettings";
-import { openRoute } from "@/utils/navigation";
 
 const EARLIER_MESSAGE_COUNT = 3;
 
@@ -40,16 +39,7 @@ export function MessageDetail({ message, onSelect }: MessageDetailProps): ReactE
                 details={`${formatDate(publishedAt, "longWithYear", timeSettings)}, ${formatClockTime(publishedAt, timeSettings)}`}
             />
             <RichText isArticle source={body} />
-            {relatedItem && (
-                <View>
-                    <PictureCard
-                        label={relatedItem.subtitle}
-                        title={relatedItem.title}
-                        image={relatedItem.image}
-                        onPress={() => openRoute(relatedItem.path)}
-                    />
-                </View>
-            )}
+            {relatedItem && <ItemCard {...relatedItem} />}
             {linkUrl ? (
                 <Button
                     role="link"

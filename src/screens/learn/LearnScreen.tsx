@@ -42,9 +42,7 @@ export function LearnScreen(): ReactElement {
             <ScrollBody onRefresh={refreshContent}>
                 {hasLessons && <ConnectionNotice />}
                 <View className={mergeClasses("gap-3", isTwoPane && "flex-row")}>
-                    <View className={mergeClasses(isTwoPane && "flex-[2]")}>
-                        <CoachingCard />
-                    </View>
+                    <CoachingCard className={mergeClasses(isTwoPane && "flex-[2]")} />
                     <View className={mergeClasses(isTwoPane && "flex-1")}>
                         <Grid columnCount={isTwoPane || hasLargeText || !courseUrl ? 1 : 2}>
                             <MentorshipCard />

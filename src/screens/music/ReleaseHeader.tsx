@@ -24,6 +24,9 @@ export function ReleaseHeader({ release }: { release: Release }): ReactElement {
     return (
         <View className={isTwoPane ? "flex-row items-end gap-6 pt-1 pb-5" : "-mt-6 gap-3.5 pb-3"}>
             <View
+                accessible
+                role="img"
+                aria-label={`Cover of ${release.title}`}
                 className="self-center rounded-card"
                 style={{ width: getCoverSize(layout), boxShadow: "0 16px 40px rgba(0, 0, 0, 0.45)" }}
             >

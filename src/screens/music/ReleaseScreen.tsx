@@ -27,6 +27,7 @@ export function ReleaseScreen(): ReactElement {
 
     return (
         <DetailScreen
+            isBright
             title={release.title}
             image={release.cover}
             actions={<IconButton icon="share-outline" label="Share" onPress={() => shareRelease(release)} />}

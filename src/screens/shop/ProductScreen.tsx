@@ -8,12 +8,13 @@ import { useLayout } from "@/hooks/useLayout";
 import { ConnectionNotice } from "@/screens/content/ConnectionNotice";
 import { DetailHeading } from "@/screens/content/DetailHeading";
 import { DetailScreen } from "@/screens/content/DetailScreen";
+import { ItemCard } from "@/screens/content/ItemCard";
 import { MissingItemScreen } from "@/screens/content/MissingItemScreen";
 import { Section } from "@/screens/content/Section";
 import { useCollection, useRouteItem } from "@/screens/content/useCollection";
-import { ProductCard } from "@/screens/shop/ProductCard";
 import { ProductGallery } from "@/screens/shop/ProductGallery";
 import { TagList } from "@/screens/shop/TagList";
+import { linkToProduct } from "@/systems/content/itemLinks";
 import { openWebPage } from "@/systems/links/openLink";
 import { PAGE_MARGIN } from "@/theme/spacing";
 import { mergeClasses } from "@/utils/mergeClasses";
@@ -55,7 +56,7 @@ export function ProductScreen(): ReactElement {
                     <Shelf
                         items={otherProducts}
                         minItemWidth={250}
-                        renderItem={(item) => <ProductCard product={item} />}
+                        renderItem={(item) => <ItemCard {...linkToProduct(item)} />}
                     />
                 </Section>
             )}

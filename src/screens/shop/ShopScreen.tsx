@@ -2,11 +2,13 @@ import type { ReactElement } from "react";
 import type { ProductCategory } from "@/api/generated";
 import type { Option } from "@/components/option";
 import { Screen } from "@/components/Screen";
+import { useLayout } from "@/hooks/useLayout";
+import { ItemCard } from "@/screens/content/ItemCard";
 import { SearchButton } from "@/screens/content/SearchButton";
 import { TileGrid } from "@/screens/content/TileGrid";
 import { useCollection } from "@/screens/content/useCollection";
 import { useFilter } from "@/screens/content/useFilter";
-import { ProductCard } from "@/screens/shop/ProductCard";
+import { linkToProduct } from "@/systems/content/itemLinks";
 import { openRoute } from "@/utils/navigation";
 
 const CATEGORY_OPTIONS: Option<ProductCategory>[] = [
@@ -15,6 +17,7 @@ const CATEGORY_OPTIONS: Option<ProductCategory>[] = [
 ];
 
 export function ShopScreen(): ReactElement {
+    const { isPhoneLandscape } = useLayout();
     const products = useCollection("products")?.items ?? [];
     const { filteredItems, filterValue, filterChips } = useFilter(products, CATEGORY_OPTIONS, (item) => item.category);
 
@@ -25,9 +28,9 @@ export function ShopScreen(): ReactElement {
                 key={filterValue}
                 collectionName="products"
                 items={filteredItems}
-                minTileWidth={300}
+                minTileWidth={isPhoneLandscape ? 220 : 280}
                 aspectRatio={2}
-                renderTile={(product) => <ProductCard product={product} />}
+                renderTile={(product) => <ItemCard {...linkToProduct(product)} />}
                 empty={{
                     picture: "bag-handle-outline",
                     title: "Nothing in the shop yet",

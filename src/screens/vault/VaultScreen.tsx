@@ -4,6 +4,7 @@ import type { Option } from "@/components/option";
 import { Screen } from "@/components/Screen";
 import { SplitView } from "@/components/SplitView";
 import { VirtualList } from "@/components/VirtualList";
+import { useLayout } from "@/hooks/useLayout";
 import { useListSelection } from "@/hooks/useListSelection";
 import { CollectionBody } from "@/screens/content/CollectionBody";
 import { DetailPane } from "@/screens/content/DetailPane";
@@ -14,6 +15,8 @@ import { VaultItemDetail } from "@/screens/vault/VaultItemDetail";
 import { VaultRow } from "@/screens/vault/VaultRow";
 import { refreshContent } from "@/systems/content/refreshContent";
 import { openRoute } from "@/utils/navigation";
+
+const MIN_WIDTH_FOR_DESCRIPTIONS = 360;
 
 const TYPE_OPTIONS: Option<VaultItemType>[] = [
     { value: "samples", label: "Samples" },
@@ -26,6 +29,8 @@ export function VaultScreen(): ReactElement {
     const vaultItems = useCollection("vaultItems")?.items ?? [];
     const { filteredItems, filterValue, filterChips } = useFilter(vaultItems, TYPE_OPTIONS, ({ type }) => type);
     const { selectedItem, selectItem } = useListSelection(filteredItems, "/vault-items");
+    const { isTwoPane, contentWidth } = useLayout();
+    const hasDescriptions = !isTwoPane && contentWidth >= MIN_WIDTH_FOR_DESCRIPTIONS;
 
     return (
         <Screen title="Vault">
@@ -54,10 +59,15 @@ export function VaultScreen(): ReactElement {
                     <VirtualList
                         key={filterValue}
                         data={filteredItems}
-                        estimatedItemSize={72}
+                        estimatedItemSize={hasDescriptions ? 96 : 72}
                         contentContainerStyle={{ paddingLeft: 8, paddingRight: 8 }}
                         renderItem={(item) => (
-                            <VaultRow item={item} isSelected={item === selectedItem} onSelect={selectItem} />
+                            <VaultRow
+                                item={item}
+                                isSelected={item === selectedItem}
+                                hasDescription={hasDescriptions}
+                                onSelect={selectItem}
+                            />
                         )}
                         onRefresh={refreshContent}
                     />

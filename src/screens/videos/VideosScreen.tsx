@@ -27,7 +27,7 @@ export function VideosScreen(): ReactElement {
                 key={filterValue}
                 collectionName="videos"
                 items={filteredItems}
-                minTileWidth={isPhoneLandscape ? 220 : 300}
+                minTileWidth={isPhoneLandscape ? 220 : 280}
                 aspectRatio={16 / 9}
                 offlineReason="Videos need a connection."
                 renderTile={(video) => <VideoTile video={video} />}

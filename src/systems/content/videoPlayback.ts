@@ -1,5 +1,4 @@
 import { observable } from "@legendapp/state";
-import { router } from "expo-router";
 import type { Video } from "@/api/generated";
 import { getServices } from "@/services/services";
 import { isOnline$ } from "@/systems/connection/connection";
@@ -7,6 +6,7 @@ import { openWebPage } from "@/systems/links/openLink";
 import { stopOtherSound } from "@/systems/playback/media";
 import { nowPlaying$ } from "@/systems/playback/nowPlaying";
 import { combineDisposers, type Disposer } from "@/utils/disposers";
+import { openRoute } from "@/utils/navigation";
 
 /** The video or vault item whose player is mounted. A deep link leaves it unset, so nothing starts by itself. */
 export const startedVideoId$ = observable<string | null>(null);
@@ -42,7 +42,7 @@ export function subscribeToVideoInterruptions(onInterruption: () => void): Dispo
 
 /** Offline it only opens the video's screen, which gives the reason. */
 export async function openVideo(video: Video): Promise<void> {
-    router.navigate(`/videos/${video.id}`);
+    openRoute(`/videos/${video.id}`);
     if (isOnline$.peek()) {
         await startVideo(video);
     }

@@ -17,9 +17,9 @@ export const FEATURES = {
     },
     tempo: {
         title: "Tempo & Delay",
-        subtitle: "Tap tempo, metronome, delay and reverb times",
+        subtitle: "Metronome, delay and reverb times",
         keywords:
-            "bpm beats click echo lfo predelay decay ms milliseconds dotted triplet sync calculator toolkit tools",
+            "bpm tap beats click echo lfo predelay decay ms milliseconds dotted triplet sync calculator toolkit tools",
         path: "/tempo",
     },
     scales: {
@@ -44,7 +44,7 @@ export const FEATURES = {
     },
     booking: {
         title: "Book a session",
-        subtitle: "One-to-one coaching and a free consultation",
+        subtitle: "Coaching and a free consultation",
         keywords: "booking lesson teacher call appointment feedback",
         path: "/book",
     },
