@@ -43,7 +43,7 @@ strong {
     font-weight: 600;
 }
 
-a {
+:where(a) {
     color: var(--link);
     text-underline-offset: 3px;
 }
@@ -54,7 +54,7 @@ ol {
     list-style: none;
 }
 
-button {
+:where(button) {
     padding: 0;
     border: 0;
     background: none;

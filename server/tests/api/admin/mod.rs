@@ -1,1 +1,12 @@
 //! Tests of the back office.
+
+mod access;
+mod applications;
+mod bookings;
+mod calendar;
+mod commands;
+mod dashboard;
+mod days_off;
+mod settings;
+mod sign_in;
+mod support;
