@@ -4,6 +4,7 @@ import { Grid } from "@/components/Grid";
 import type { SingleChoiceProps } from "@/components/option";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { formatSpokenName } from "@/music/spelling";
 import { mergeClasses } from "@/utils/mergeClasses";
 
 interface OptionKeypadProps<Value> extends SingleChoiceProps<Value> {
@@ -27,7 +28,7 @@ export function OptionKeypad<Value>({
                         <Touchable
                             key={String(option.value)}
                             role="radio"
-                            label={option.label}
+                            label={formatSpokenName(option.label)}
                             aria-checked={isSelected}
                             className={mergeClasses(
                                 "items-center justify-center rounded-control",
