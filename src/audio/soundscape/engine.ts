@@ -51,15 +51,13 @@ export interface SoundscapeEngine {
     /** Fades the output to silence while the piece continues, until cancelFadeOut() or the next start(). */
     fadeOut(durationSec: number): void;
     cancelFadeOut(): void;
-    /** Disconnects the output without a fade. The native engine frees the reverb only with its context. */
-    dispose(): void;
 }
 
 function countChangedValues(previous: Mix, next: Mix): number {
     return CONTROL_IDS.filter((id) => previous.controls[id].value !== next.controls[id].value).length;
 }
 
-/** Create one engine per context, while the context is running. */
+/** Create one engine per context, while it is running. The native engine frees a delay only when its context closes. */
 export function createSoundscapeEngine(options: SoundscapeEngineOptions): SoundscapeEngine {
     const { audio, bank, output, seed, onNote } = options;
     let { mix, referenceHz } = options;
@@ -163,12 +161,6 @@ export function createSoundscapeEngine(options: SoundscapeEngineOptions): Sounds
             if (piece) {
                 master.fadeIn(FADE_CANCEL_SEC);
             }
-        },
-
-        dispose() {
-            piece = null;
-            mixer.dispose();
-            master.disconnect();
         },
     };
 }

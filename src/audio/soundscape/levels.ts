@@ -12,6 +12,9 @@ const TAPER_DB_PER_STEP = 0.28;
 /** Below this level the taper fades linearly, so that it reaches silence at 0 without a step. */
 const TAPER_KNEE_LEVEL = 10;
 
+/** The typical rise in loudness from tone 0 to 100. */
+const TONE_RANGE_DB = 6;
+
 interface LayerLoudness {
     /** The loudness to which each recording is leveled. It sets the balance between layers. */
     voiceLufs: number;
@@ -28,7 +31,7 @@ export const LAYER_LOUDNESS: Record<LayerId, LayerLoudness> = {
     glow: { voiceLufs: -20, soloLufs: -21.7, densityRangeDb: 4.4 },
     pluck: { voiceLufs: -8, soloLufs: -18.7, densityRangeDb: 4.9 },
     bells: { voiceLufs: -10.5, soloLufs: -23.7, densityRangeDb: 5.7 },
-    pulse: { voiceLufs: -15, soloLufs: -21.2, densityRangeDb: 0.3 },
+    pulse: { voiceLufs: -18, soloLufs: -24.2, densityRangeDb: 0.3 },
     tech: { voiceLufs: -20, soloLufs: -22.3, densityRangeDb: 2 },
     field: { voiceLufs: -21, soloLufs: -19.7, densityRangeDb: 0 },
     dust: { voiceLufs: -27, soloLufs: -25.8, densityRangeDb: 0 },
@@ -48,7 +51,7 @@ export function estimateLoudnessLufs(values: ControlValues): number {
         const gain = getLevelGain(values[layer]) * convertDecibelsToGain(soloLufs + densityOffset * densityRangeDb);
         return sum + gain ** 2;
     }, 0);
-    return 10 * Math.log10(power);
+    return 10 * Math.log10(power) + (values.tone / MAX_CONTROL_VALUE - 0.5) * TONE_RANGE_DB;
 }
 
 /** Returns gainDb as a gain, reduced where the mix would exceed the maximum loudness. */

@@ -17,7 +17,6 @@ export interface MasterChain {
     setValues(values: Pick<ControlValues, "tone" | "width">, rampSec: number): void;
     fadeIn(durationSec: number): void;
     fadeOut(durationSec: number): void;
-    disconnect(): void;
 }
 
 /** Width, tone, limiter and output fade, in that order. It starts faded out. */
@@ -65,7 +64,5 @@ export function createMasterChain(audio: AudioEnvironment, output: AudioNode): M
             });
             fadeGain.replaceFrom(startTime, breakpoints);
         },
-
-        disconnect: () => fadeGain.node.disconnect(),
     };
 }

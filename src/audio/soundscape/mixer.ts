@@ -37,7 +37,6 @@ export interface Mixer {
     setValues(values: ControlValues, gainDb: number, rampSec: number): void;
     muteReverb(rampSec: number): void;
     unmuteReverb(): void;
-    dispose(): void;
 }
 
 /** Sums the layers at their levels, with reverb, into output, an explicit stereo gain. */
@@ -59,7 +58,7 @@ export function createMixer(audio: AudioEnvironment, output: GainNode): Mixer {
         return layerGain;
     });
     const getLayerInput = (layer: LayerId): GainNode => layerGains[layer].node;
-    const keepAlive = startKeepAlive(audio.context, LAYER_IDS.map(getLayerInput));
+    startKeepAlive(audio.context, LAYER_IDS.map(getLayerInput));
 
     return {
         getLayerInput,
@@ -77,6 +76,5 @@ export function createMixer(audio: AudioEnvironment, output: GainNode): Mixer {
 
         muteReverb: (rampSec) => reverbMuteGain.rampTo(0, rampSec),
         unmuteReverb: () => reverbMuteGain.rampTo(1, REVERB_UNMUTE_SEC),
-        dispose: () => keepAlive.stop(),
     };
 }

@@ -50,7 +50,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
             macros: { density: 34, space: 66, tone: 42, width: 86, tapeSpeed: 84 },
             animated: ["pad", "glow", "field"],
             pulseBpm: 56,
-            gainDb: 3.1,
+            gainDb: 2.3,
         }),
     },
     {
@@ -76,7 +76,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
             macros: { density: 55, space: 72, tone: 54, width: 85, tapeSpeed: 100 },
             animated: ["pad", "glow", "bells"],
             pulseBpm: 60,
-            gainDb: 1.2,
+            gainDb: 0.7,
         }),
     },
     {
@@ -102,7 +102,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
             macros: { density: 66, space: 46, tone: 56, width: 85, tapeSpeed: 100 },
             animated: ["glow", "field", "density"],
             pulseBpm: 66,
-            gainDb: 3.1,
+            gainDb: 2.8,
         }),
     },
     {
@@ -120,7 +120,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
                 glow: ["shimmer", 74],
                 pluck: ["harp", 54],
                 bells: ["celesta", 56],
-                pulse: ["mallet", 62],
+                pulse: ["mallet", 66],
                 tech: ["data", 36],
                 field: ["wind", 0],
                 dust: ["tape", 16],
@@ -128,7 +128,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
             macros: { density: 74, space: 62, tone: 60, width: 94, tapeSpeed: 100 },
             animated: ["glow", "tech", "tone"],
             pulseBpm: 96,
-            gainDb: 1,
+            gainDb: 0.5,
         }),
     },
     {
@@ -154,7 +154,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
             macros: { density: 26, space: 58, tone: 40, width: 80, tapeSpeed: 70 },
             animated: ["drone", "pad"],
             pulseBpm: 50,
-            gainDb: 2.6,
+            gainDb: 2.2,
         }),
     },
     {
@@ -172,7 +172,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
                 glow: ["glass", 0],
                 pluck: ["harp", 60],
                 bells: ["bowl", 44],
-                pulse: ["heartbeat", 52],
+                pulse: ["heartbeat", 56],
                 tech: ["radio", 0],
                 field: ["night", 52],
                 dust: ["vinyl", 62],
@@ -180,7 +180,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
             macros: { density: 50, space: 60, tone: 48, width: 96, tapeSpeed: 80 },
             animated: ["drone", "pulse", "density"],
             pulseBpm: 64,
-            gainDb: 3.5,
+            gainDb: 2.7,
         }),
     },
     {
@@ -206,7 +206,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
             macros: { density: 40, space: 96, tone: 44, width: 72, tapeSpeed: 44 },
             animated: ["drone", "glow", "space"],
             pulseBpm: 44,
-            gainDb: 3.2,
+            gainDb: 2.8,
         }),
     },
     {
@@ -224,7 +224,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
                 glow: ["shimmer", 26],
                 pluck: ["felt", 60],
                 bells: ["chime", 26],
-                pulse: ["brush", 44],
+                pulse: ["brush", 52],
                 tech: ["radio", 52],
                 field: ["shore", 58],
                 dust: ["tape", 36],
@@ -232,7 +232,7 @@ export const BUILT_IN_PRESETS: readonly BuiltInPreset[] = [
             macros: { density: 44, space: 60, tone: 46, width: 95, tapeSpeed: 58 },
             animated: ["tech", "field", "tapeSpeed"],
             pulseBpm: 84,
-            gainDb: 3.2,
+            gainDb: 2.4,
         }),
     },
 ];

@@ -13,6 +13,9 @@ const LONG_REST_PROBABILITY = 0.2;
 const LONG_REST_RATIO = 3;
 const MAX_REST_SEC = 25;
 
+/** Without a sustained layer a rest is silence, so it is shorter. */
+const UNACCOMPANIED_REST_RATIO = 0.3;
+
 /** A melody in a new key waits until the previous key has mostly faded. */
 const CROSSFADE_STEP_COUNT = 3;
 
@@ -77,9 +80,11 @@ function isPassingNote(note: PhraseNote): boolean {
     return note.stepCount === 1;
 }
 
-function getRestSec({ activity, tapeRate }: Ensemble, { restSec }: MelodySpec, restRatio: number): number {
+function getRestSec(ensemble: Ensemble, { restSec }: MelodySpec, restRatio: number, time: number): number {
+    const { activity, tapeRate, heldNotes } = ensemble;
     const typicalSec = restSec.sparse * (restSec.dense / restSec.sparse) ** activity;
-    return Math.min(restRatio * typicalSec, MAX_REST_SEC) / tapeRate;
+    const soloRatio = heldNotes.listSounding(time).length === 0 ? UNACCOMPANIED_REST_RATIO : 1;
+    return (soloRatio * Math.min(restRatio * typicalSec, MAX_REST_SEC)) / tapeRate;
 }
 
 function createMelodyLine(context: LineContext, spec: MelodySpec, entry: Phrase, composeNext: () => Phrase): Line {
@@ -112,7 +117,7 @@ function createMelodyLine(context: LineContext, spec: MelodySpec, entry: Phrase,
         }
 
         // The rest is re-evaluated on every step, so that raising density ends it early.
-        const restEndTime = restStartTime + getRestSec(ensemble, spec, phrase.restRatio);
+        const restEndTime = restStartTime + getRestSec(ensemble, spec, phrase.restRatio, time);
         if (phrase.notes.length === 0 && time >= Math.max(restEndTime, ensemble.phraseEndTime)) {
             phrase = beginPhrase(composeNext());
         }

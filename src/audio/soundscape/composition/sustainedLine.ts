@@ -15,7 +15,7 @@ export interface SustainedLineSpec {
     holdSec: Range;
     /** From that release to the next note, at zero activity. Without it, notes crossfade continuously. */
     restSec?: Range;
-    /** The line is silent below this activity. */
+    /** The line is silent below this activity. It also opens with a rest, so that a piece unfolds gradually. */
     minActivity?: number;
 }
 
@@ -26,13 +26,27 @@ export type PitchSelector = (time: number) => { midiNote: number | null; latestR
 export function createSustainedLine(context: LineContext, spec: SustainedLineSpec, selectPitch: PitchSelector): Line {
     const { layer, ensemble, random } = context;
     const drawSeconds = (range: Range): number => random.real(...range) / ensemble.tapeRate;
+
+    function drawRestSec(): number {
+        return spec.restSec ? (1 - (1 - MIN_REST_RATIO) * ensemble.activity) * drawSeconds(spec.restSec) : 0;
+    }
+
+    let hasOpeningRest = spec.minActivity !== undefined;
     let attackSec = context.isCrossfade ? CROSSFADE_SEC : ENTRY_FADE_SEC;
 
+    function restUntil(nextTime: number): ReturnType<Line> {
+        attackSec = spec.fadeSec[0] / ensemble.tapeRate;
+        return { note: null, nextTime };
+    }
+
     return (time) => {
+        if (hasOpeningRest) {
+            hasOpeningRest = false;
+            return restUntil(time + drawRestSec());
+        }
         const pitch = ensemble.activity >= (spec.minActivity ?? 0) ? selectPitch(time) : null;
         if (!pitch) {
-            attackSec = spec.fadeSec[0] / ensemble.tapeRate;
-            return { note: null, nextTime: time + RETRY_INTERVAL_SEC };
+            return restUntil(time + RETRY_INTERVAL_SEC);
         }
 
         const { midiNote, latestReleaseTime = Infinity } = pitch;
@@ -60,7 +74,6 @@ export function createSustainedLine(context: LineContext, spec: SustainedLineSpe
 
         // The next attack mirrors this release, which keeps the power of a crossfade constant.
         attackSec = releaseSec;
-        const restRatio = 1 - (1 - MIN_REST_RATIO) * ensemble.activity;
-        return { note, nextTime: releaseTime + (spec.restSec ? restRatio * drawSeconds(spec.restSec) : 0) };
+        return { note, nextTime: releaseTime + drawRestSec() };
     };
 }

@@ -70,8 +70,8 @@ describe("density", () => {
     test.each([
         [0, 3],
         [100, 5],
-    ])("%d opens with %d pad voices", (density, expectedVoiceCount) => {
-        expect(composeSolo("pad", { density }).filter(({ startTime }) => startTime === 0)).toHaveLength(
+    ])("%d builds up to %d pad voices", (density, expectedVoiceCount) => {
+        expect(composeSolo("pad", { density }).filter(({ startTime }) => startTime < 12)).toHaveLength(
             expectedVoiceCount,
         );
     });
@@ -87,6 +87,12 @@ describe("density", () => {
     test.each(["glow", "pluck", "bells", "pulse", "tech"])("0 still plays the %s at least every 35 s", (layer) => {
         expect(Math.max(...listGapsSec(composeSolo(layer, { density: 0 })))).toBeLessThan(35);
     });
+});
+
+test("bells rest less when no sustained layer accompanies them", () => {
+    const countBells = (pad) => composeSolo("bells", { pad }).filter(({ layer }) => layer === "bells").length;
+
+    expect(countBells(0)).toBeGreaterThan(1.5 * countBells(60));
 });
 
 test.each(LAYER_IDS)("the %s plays within a second of being raised from 0", (layer) => {
