@@ -17,7 +17,7 @@ const CHORD_HOLD_SEC = 1.8;
 const DAMPING_SEC = 0.15;
 
 /** A one-shot recording starts from silence, so it needs no lead to be click-free. */
-const ONE_SHOT_ARTICULATION = { isLooping: false, leadSec: 0, loudnessLufs: -14 };
+const ONE_SHOT_ARTICULATION = { isLooping: false, leadSec: 0, loudnessLufs: -17 };
 const SUSTAINED_ARTICULATION = { isLooping: true, leadSec: SCHEDULING_LEAD_SEC, attackSec: 0.05, loudnessLufs: -19 };
 
 const ARTICULATIONS = {

@@ -41,17 +41,23 @@ export function createToolkitEngine({ audio, bank, output }: ToolkitSoundOptions
     const soundList = Object.values(sounds);
     const hasActiveSound = (): boolean => soundList.some((sound) => sound.isActive());
     let tailEndTime = 0;
+    let wasCutOff = false;
     const isActive = (): boolean => hasActiveSound() || audio.context.currentTime < tailEndTime;
 
     return {
         sounds,
         isActive,
-        connect: () => mixer.output.connect(output),
 
-        disconnect() {
-            if (isActive()) {
+        connect() {
+            // The native engine does not run a disconnected graph, so the reverb still holds the sound that was cut off.
+            if (wasCutOff) {
                 mixer.muteReverbTail();
             }
+            mixer.output.connect(output);
+        },
+
+        disconnect() {
+            wasCutOff = isActive();
             for (const sound of soundList) {
                 sound.stop(MIN_RAMP_SEC);
             }

@@ -7,7 +7,7 @@ function playTone(frequencyHz) {
     return ({ tone }) => tone.play({ frequencyHz });
 }
 
-test.each([20, 445, 20_000])("%d Hz plays at -18 dBFS", async (frequencyHz) => {
+test.each([20, 261.63, 20_000])("%d Hz plays at -18 dBFS", async (frequencyHz) => {
     const samples = await renderToolkit(1.25, { 0: playTone(frequencyHz) });
 
     expect(measureToneDb(sliceSeconds(samples, 0.25), frequencyHz)).toBeCloseTo(-18, 1);
@@ -29,6 +29,10 @@ test("starts, changes and stops have no clicks", async () => {
     });
 
     expect(countClicks(samples)).toBe(0);
+});
+
+test("a fractional frequency loops without a click", async () => {
+    expect(countClicks(await renderToolkit(2.5, { 0: playTone(261.63) }))).toBe(0);
 });
 
 test("the tone has no reverb tail", async () => {
