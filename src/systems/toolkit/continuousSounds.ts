@@ -40,7 +40,7 @@ const SOUND_DEFINITIONS: Record<ContinuousSoundId, SoundDefinition> = {
         },
     },
     progression: {
-        title: "Progression",
+        title: "Chords",
         href: "/scales",
         getSubtitle: getKeyName,
         play() {

@@ -6,7 +6,13 @@ import type { MusicalKey } from "@/music/scales";
 import { type Voicing, voiceChord } from "@/music/voicing";
 import { referenceHz$ } from "@/systems/settings/tuning";
 import { soundscape$ } from "@/systems/soundscape/soundscape";
-import { fadeOutSound, isSoundOn$, progressionPosition$, runSoundCommand } from "@/systems/toolkit/toolkitAudio";
+import {
+    fadeOutSound,
+    isSoundOn$,
+    progressionPosition$,
+    runReleaseCommand,
+    runSoundCommand,
+} from "@/systems/toolkit/toolkitAudio";
 import { toolSettings$ } from "@/systems/toolkit/toolSettings";
 
 export const heldNotes$ = observable<number[]>([]);
@@ -53,7 +59,8 @@ export function setTouchNote(touchId: number, midiNote: number | undefined): voi
         notesByTouchId.set(touchId, midiNote);
     }
     const midiNotes = [...notesByTouchId.values()];
-    runSoundCommand(({ keyboard }) => keyboard.setHeldNotes(midiNotes, getTimbre()));
+    const runCommand = midiNote === undefined ? runReleaseCommand : runSoundCommand;
+    runCommand(({ keyboard }) => keyboard.setHeldNotes(midiNotes, getTimbre()));
     heldNotes$.set(midiNotes);
 }
 

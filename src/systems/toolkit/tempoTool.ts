@@ -1,10 +1,9 @@
 import { observable } from "@legendapp/state";
 import * as Clipboard from "expo-clipboard";
-import { getPulseBpmForHeardBpm, getTapeRate } from "@/audio/soundscape/tapeSpeed";
-import { roundToDecimals } from "@/music/quantity";
 import { appendTap, getTappedBpm } from "@/music/tapTempo";
-import { type Meter, normalizeBpm, TEMPO } from "@/music/tempo";
+import { type Meter, normalizeBpm } from "@/music/tempo";
 import { presentToast } from "@/systems/overlays/toast";
+import { setHeardPulseBpm } from "@/systems/soundscape/pulseTempo";
 import { soundscape$ } from "@/systems/soundscape/soundscape";
 import { type ToolSettings, toolSettings$ } from "@/systems/toolkit/toolSettings";
 
@@ -43,17 +42,10 @@ export async function copyValue({ id, text, unit }: CopyableValue): Promise<void
     }
 }
 
-/** Returns the tempo of the soundscape's pulse as it is heard after tape speed. */
-export function getHeardPulseBpm(): number {
-    const { pulseBpm, controls } = soundscape$.mix;
-    return roundToDecimals(pulseBpm.get() * getTapeRate(controls.tapeSpeed.value.get()), TEMPO.decimalCount);
-}
-
 export function matchPulseToBpm(): void {
     const bpm = toolSettings$.bpm.peek();
-    const { tapeSpeed, pulse } = soundscape$.mix.controls.peek();
-    soundscape$.mix.pulseBpm.set(getPulseBpmForHeardBpm(bpm, tapeSpeed.value));
-    if (pulse.value === 0) {
+    setHeardPulseBpm(bpm);
+    if (soundscape$.mix.controls.pulse.value.peek() === 0) {
         presentToast({ tone: "info", message: `Pulse set to ${bpm} BPM. Raise the Pulse layer to hear it.` });
     } else {
         presentToast({ message: `Pulse set to ${bpm} BPM` });

@@ -65,11 +65,15 @@ export function runSoundCommand(command: SoundCommand): void {
     }
 }
 
-/** Does not start audio if the toolkit is silent already. */
-export function fadeOutSound(soundId: keyof ToolkitSounds): void {
+/** Runs a command that only ends sound, and therefore does not start audio if the toolkit is silent already. */
+export function runReleaseCommand(command: SoundCommand): void {
     if (runningEngine || pendingCommands.length > 0) {
-        runSoundCommand((sounds) => sounds[soundId].stop());
+        runSoundCommand(command);
     }
+}
+
+export function fadeOutSound(soundId: keyof ToolkitSounds): void {
+    runReleaseCommand((sounds) => sounds[soundId].stop());
 }
 
 /** Reads the audio clock, because a tick is longer than a fast beat. */

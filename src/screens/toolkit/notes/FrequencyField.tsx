@@ -1,7 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
-import { Notice } from "@/components/Notice";
 import { Text } from "@/components/Text";
 import { FREQUENCY } from "@/music/frequency";
 import { SoundButton } from "@/screens/toolkit/SoundButton";
@@ -33,7 +32,13 @@ export function FrequencyField(): ReactElement {
                 </View>
                 <SoundButton soundId="tone" size="large" />
             </View>
-            {errorMessage ? <Notice tone="danger" title={errorMessage} message={`Keeping ${frequencyHz} Hz.`} /> : null}
+            {errorMessage ? (
+                <Text
+                    role="alert"
+                    variant="caption"
+                    className="-mt-1.5 text-danger"
+                >{`${errorMessage} Keeping ${frequencyHz} Hz.`}</Text>
+            ) : null}
         </>
     );
 }

@@ -38,7 +38,7 @@ export function HarmonicList(): ReactElement {
                             className={mergeClasses(
                                 "flex-row flex-wrap content-center items-center gap-x-2 border-hairline",
                                 rowIndex > 0 && "border-t",
-                                isTablet && "min-h-[52px]",
+                                isTablet && "min-h-[53px]",
                             )}
                             onPress={() => selectFrequency(frequencyHz)}
                         >

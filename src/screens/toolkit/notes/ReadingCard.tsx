@@ -16,7 +16,7 @@ import { COLORS } from "@/theme/colors";
 import { mergeClasses } from "@/utils/mergeClasses";
 
 export function ReadingCard(): ReactElement {
-    const { isTablet } = useLayout();
+    const { isTablet, isPhoneLandscape } = useLayout();
     const { midiNote, cents } = useValue(getCurrentReading);
     const referenceHz = useValue(referenceHz$);
     const { name, octave } = spellNote(midiNote);
@@ -24,7 +24,7 @@ export function ReadingCard(): ReactElement {
     const color = cents === 0 ? COLORS.success : TOOL_COLORS.notes;
 
     return (
-        <Card className="grow items-center justify-center">
+        <Card className={mergeClasses("grow items-center justify-center", isPhoneLandscape && "pt-0 pb-2")}>
             <View className="w-full max-w-[460px]">
                 <View accessible role="img" aria-label={`${formatSpokenName(name)} ${octave}, ${centsText}`}>
                     <CentsMeter cents={cents} color={color} />

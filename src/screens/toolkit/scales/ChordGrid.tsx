@@ -26,7 +26,7 @@ function getColumnCount(chords: readonly Chord[], contentWidth: number, fontScal
 }
 
 export function ChordGrid(): ReactElement {
-    const { contentWidth, isTablet } = useLayout();
+    const { contentWidth, isTablet, isPhoneLandscape } = useLayout();
     const { fontScale } = useWindowDimensions();
     const musicalKey = useValue(toolSettings$.key);
     const chords = useValue(getChords);
@@ -47,6 +47,7 @@ export function ChordGrid(): ReactElement {
                         className={mergeClasses(
                             "grow items-center rounded-control px-0 py-2",
                             isTablet && "gap-0.5 py-3",
+                            isPhoneLandscape && "flex-row flex-wrap content-center justify-center gap-x-1.5 py-0",
                             name === highlightedName && "border-layer-pluck bg-layer-pluck/10",
                         )}
                         onPress={() => playChord(degreeIndex)}
@@ -56,8 +57,8 @@ export function ChordGrid(): ReactElement {
                         </Text>
                         <Text variant="caption">{numeral}</Text>
                         {isTablet && (
-                            <Text className="text-center text-label text-muted">
-                                {pitchClasses.map((pitchClass) => spellNote(pitchClass, musicalKey).name).join(" ")}
+                            <Text className="text-center text-[12px] text-muted leading-4">
+                                {pitchClasses.map((pitchClass) => spellNote(pitchClass, musicalKey).name).join("  ")}
                             </Text>
                         )}
                     </TouchableCard>

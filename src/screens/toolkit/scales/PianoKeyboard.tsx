@@ -13,7 +13,7 @@ import { getHighlightedChord, resetKeyboard } from "@/systems/toolkit/scalesTool
 import { toolSettings$ } from "@/systems/toolkit/toolSettings";
 
 const MIN_ROW_HEIGHT = 108;
-const MAX_ROW_HEIGHT = 300;
+const MAX_ROW_HEIGHT = 420;
 
 export function PianoKeyboard(): ReactElement {
     const { isLandscape } = useLayout();

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useDerivedValue, withTiming } from "react-native-reanimated";
 import { TICK_INTERVAL_SEC } from "@/audio/graph/audioEnvironment";
 import { Text } from "@/components/Text";
+import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import type { Chord } from "@/music/chords";
 import { TOOL_COLORS } from "@/screens/toolkit/toolColors";
 import { soundingChordIndex$ } from "@/systems/toolkit/scalesTool";
@@ -19,7 +20,8 @@ interface ProgressionStepProps {
 
 export function ProgressionStep({ chord, chordIndex }: ProgressionStepProps): ReactElement {
     const isSounding = useValue(soundingChordIndex$) === chordIndex;
-    const progress = useValue(() => (isSounding ? progressionPosition$.get() % 1 : 0));
+    const isScreenVisible = useIsScreenVisible();
+    const progress = useValue(() => (isSounding && isScreenVisible ? progressionPosition$.get() % 1 : 0));
     const animatedProgress = useDerivedValue(() => (progress === 0 ? 0 : withTiming(progress, TICK_TIMING)));
     const progressStyle = useAnimatedStyle(() => ({ width: `${100 * animatedProgress.get()}%` }));
 

@@ -10,20 +10,23 @@ import { PianoKeyboard } from "@/screens/toolkit/scales/PianoKeyboard";
 import { ProgressionCard } from "@/screens/toolkit/scales/ProgressionCard";
 import { ScaleNotes } from "@/screens/toolkit/scales/ScaleNotes";
 import { ToolScreen } from "@/screens/toolkit/ToolScreen";
+import { mergeClasses } from "@/utils/mergeClasses";
 
 export function ScalesScreen(): ReactElement {
-    const { isLandscape } = useLayout();
+    const { isLandscape, isPhoneLandscape } = useLayout();
 
     return (
         <ToolScreen title="Scales & Chords">
-            <View className="flex-row flex-wrap gap-x-2">
-                <KeyControls />
-                {isLandscape && <KeyboardControls />}
+            <View className={mergeClasses("grow", isPhoneLandscape ? "gap-0.5" : "gap-2.5")}>
+                <View className="flex-row flex-wrap gap-x-2">
+                    <KeyControls />
+                    {isLandscape && <KeyboardControls />}
+                </View>
+                {!isLandscape && <ScaleNotes />}
+                <PianoKeyboard />
+                {!isLandscape && <KeyboardControls />}
+                <ChordGrid />
             </View>
-            {!isLandscape && <ScaleNotes />}
-            <PianoKeyboard />
-            {!isLandscape && <KeyboardControls />}
-            <ChordGrid />
             <Grid columnCount={isLandscape ? 2 : 1}>
                 <ProgressionCard />
                 <View className="grow justify-between gap-3">

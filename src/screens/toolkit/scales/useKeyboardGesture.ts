@@ -33,6 +33,7 @@ export function useKeyboardGesture(keys: readonly KeyLayout[]): KeyboardGesture 
         .onTouchesDown(trackTouches)
         .onTouchesMove(trackTouches)
         .onTouchesUp(endTouches)
+        .onTouchesCancelled(endTouches)
         .onFinalize(releaseAllTouches);
 
     return {

@@ -1,11 +1,13 @@
+import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { useLayout } from "@/hooks/useLayout";
 import { TEMPO } from "@/music/tempo";
-import type { QuantityInput } from "@/screens/toolkit/useQuantityInput";
+import { useQuantityInput } from "@/screens/toolkit/useQuantityInput";
 import { stepBpm } from "@/systems/toolkit/tempoTool";
+import { toolSettings$ } from "@/systems/toolkit/toolSettings";
 import { mergeClasses } from "@/utils/mergeClasses";
 
 const PHONE_FONT_SIZE = 46;
@@ -15,19 +17,16 @@ const TABLET_FONT_SIZE = 84;
 const MAX_FULL_SIZE_LENGTH = 3;
 const LONG_TEXT_SCALE = 0.76;
 
-interface BpmStepperProps {
-    bpm: number;
-    bpmInput: QuantityInput;
-}
-
-export function BpmStepper({ bpm, bpmInput: { inputProps, errorMessage } }: BpmStepperProps): ReactElement {
+export function BpmStepper(): ReactElement {
     const { isTablet } = useLayout();
+    const bpm = useValue(toolSettings$.bpm);
+    const { inputProps, errorMessage } = useQuantityInput(TEMPO, bpm, (nextBpm) => toolSettings$.bpm.set(nextBpm));
     const buttonSize = isTablet ? "large" : "regular";
     const fullFontSize = isTablet ? TABLET_FONT_SIZE : PHONE_FONT_SIZE;
     const isLongText = String(inputProps.value).length > MAX_FULL_SIZE_LENGTH;
 
     return (
-        <View className="flex-row items-center">
+        <View className="flex-row flex-wrap items-center">
             <IconButton
                 icon="remove"
                 size={buttonSize}
@@ -58,6 +57,11 @@ export function BpmStepper({ bpm, bpmInput: { inputProps, errorMessage } }: BpmS
                 disabled={bpm >= TEMPO.maximum}
                 onPress={() => stepBpm(1)}
             />
+            {errorMessage ? (
+                <Text role="alert" variant="caption" className="w-full py-1 text-center text-danger">
+                    {`${errorMessage} Keeping ${bpm} BPM.`}
+                </Text>
+            ) : null}
         </View>
     );
 }

@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Text } from "@/components/Text";
-import { useLayout } from "@/hooks/useLayout";
 import { getDelayMs, NOTE_DIVISIONS, NOTE_MODIFIERS } from "@/music/tempo";
 import { ToolSection } from "@/screens/toolkit/ToolSection";
 import { TimeCell } from "@/screens/toolkit/tempo/TimeCell";
+import { useToolLayout } from "@/screens/toolkit/useToolLayout";
 import { toolSettings$ } from "@/systems/toolkit/toolSettings";
 import { mergeClasses } from "@/utils/mergeClasses";
 
@@ -18,7 +18,7 @@ const COPY_UNIT_OPTIONS = [
 
 /** With large text, the three columns of each note value become a list. */
 export function DelayTable(): ReactElement {
-    const { hasLargeText } = useLayout();
+    const { hasLargeText, isCompact } = useToolLayout();
     const bpm = useValue(toolSettings$.bpm);
     const copyUnit = useValue(toolSettings$.copyUnit);
 
@@ -36,7 +36,7 @@ export function DelayTable(): ReactElement {
                 </View>
             }
         >
-            <Card className="px-3 py-0">
+            <Card className={mergeClasses("py-0", isCompact ? "px-2" : "px-3")}>
                 {!hasLargeText && (
                     <View aria-hidden className="flex-row border-hairline border-b py-2.5 pl-9">
                         {NOTE_MODIFIERS.map((modifier) => (

@@ -40,12 +40,17 @@ export function TimeCell({ name, durationMs, isPeriod, className, children }: Ti
                 isTabular
                 className={mergeClasses(
                     "font-semibold tracking-[-0.3px]",
-                    isCompact && "text-caption",
+                    isCompact && "text-[12px] leading-4",
                     isCopied && "text-link",
                 )}
             >
                 {texts[unit]}
-                {isPeriod && <Text className="font-normal text-[12px] text-muted"> {unit}</Text>}
+                {isPeriod && (
+                    <Text className={mergeClasses("font-normal text-muted", isCompact ? "text-[10px]" : "text-[12px]")}>
+                        {" "}
+                        {unit}
+                    </Text>
+                )}
             </Text>
             {isPeriod && (
                 <Text isTabular className="text-[12px] text-subtle leading-4">
