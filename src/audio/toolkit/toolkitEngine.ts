@@ -41,7 +41,6 @@ export function createToolkitEngine({ audio, bank, output }: ToolkitSoundOptions
     const soundList = Object.values(sounds);
     const hasActiveSound = (): boolean => soundList.some((sound) => sound.isActive());
     let tailEndTime = 0;
-    let wasCutOff = false;
     const isActive = (): boolean => hasActiveSound() || audio.context.currentTime < tailEndTime;
 
     return {
@@ -49,15 +48,14 @@ export function createToolkitEngine({ audio, bank, output }: ToolkitSoundOptions
         isActive,
 
         connect() {
-            // The native engine does not run a disconnected graph, so the reverb still holds the sound that was cut off.
-            if (wasCutOff) {
-                mixer.muteReverbTail();
-            }
+            mixer.unmuteReverb();
             mixer.output.connect(output);
         },
 
         disconnect() {
-            wasCutOff = isActive();
+            if (isActive()) {
+                mixer.muteReverb();
+            }
             for (const sound of soundList) {
                 sound.stop(MIN_RAMP_SEC);
             }

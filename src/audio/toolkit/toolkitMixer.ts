@@ -2,10 +2,11 @@ import type { GainNode } from "react-native-audio-api";
 import { type AudioEnvironment, createExplicitGain } from "@/audio/graph/audioEnvironment";
 import { startKeepAlive } from "@/audio/graph/keepAlive";
 import { createLimiter, LIMITER_INPUT_RANGE } from "@/audio/graph/limiter";
-import { createRampedGain, MIN_RAMP_SEC } from "@/audio/graph/paramRamp";
+import { createRampedGain } from "@/audio/graph/paramRamp";
 import { createReverb } from "@/audio/graph/reverb";
 
 export const REVERB_DECAY_SEC = 3;
+const REVERB_UNMUTE_SEC = 1;
 const WET_GAIN = 0.35;
 
 interface ToolkitMixer {
@@ -13,8 +14,9 @@ interface ToolkitMixer {
     /** Heard both directly and through the reverb. */
     reverberantInput: GainNode;
     output: GainNode;
-    /** Silences the reverb for as long as its current tail lasts. */
-    muteReverbTail(): void;
+    muteReverb(): void;
+    /** Waits one decay time first, because a suspended or disconnected reverb still holds its previous tail. */
+    unmuteReverb(): void;
 }
 
 export function createToolkitMixer(audio: AudioEnvironment): ToolkitMixer {
@@ -29,14 +31,14 @@ export function createToolkitMixer(audio: AudioEnvironment): ToolkitMixer {
     dryInput.connect(createLimiter(context)).connect(output);
     startKeepAlive(context, [reverberantInput]);
 
-    function muteReverbTail(): void {
-        const now = context.currentTime;
-        wetGain.replaceFrom(now, [
-            { time: now + MIN_RAMP_SEC, value: 0 },
-            { time: now + REVERB_DECAY_SEC, value: 0 },
-            { time: now + 2 * REVERB_DECAY_SEC, value: WET_GAIN },
-        ]);
-    }
-
-    return { dryInput, reverberantInput, output, muteReverbTail };
+    return {
+        dryInput,
+        reverberantInput,
+        output,
+        muteReverb: () => wetGain.rampTo(0),
+        unmuteReverb() {
+            const tailEndTime = context.currentTime + REVERB_DECAY_SEC;
+            wetGain.replaceFrom(tailEndTime, [{ time: tailEndTime + REVERB_UNMUTE_SEC, value: WET_GAIN }]);
+        },
+    };
 }

@@ -9,9 +9,9 @@ function playAllSounds({ metronome, tone, keyboard, progression, drone }) {
     drone.play({ voicing: [48, 55, 60], referenceHz: 440 });
 }
 
-function stopAllSounds({ sounds }) {
+function stopAllSounds({ sounds }, fadeSec) {
     for (const sound of Object.values(sounds)) {
-        sound.stop();
+        sound.stop(fadeSec);
     }
 }
 
@@ -26,6 +26,20 @@ test("after a stop, the engine is active until the reverb has decayed", async ()
     await renderToolkit(6.5, { 0: playAllSounds, 1: stopAllSounds, 4: recordActiveState, 6: recordActiveState });
 
     expect(activeStates).toEqual([true, false]);
+});
+
+test("the reverb returns after a sound was cut off", async () => {
+    const samples = await renderToolkit(7, {
+        0: (engine) => {
+            playAllSounds(engine);
+            engine.disconnect();
+            engine.connect();
+        },
+        5: playAllSounds,
+        6: (engine) => stopAllSounds(engine, 0.05),
+    });
+
+    expect(measureRmsDb(sliceSeconds(samples, 6.25))).toBeGreaterThan(-60);
 });
 
 test("sounds that disconnect cut off do not return with the next connect", async () => {
