@@ -50,6 +50,8 @@ pub enum ErrorCode {
     PaymentStatusChanged,
     #[error("Someone else saved changes while you were editing.")]
     EditConflict,
+    #[error("Someone else deleted this while you were editing. Save again to bring it back.")]
+    DeletedWhileEditing,
     #[error("The server is unavailable. Try again in a moment.")]
     ServiceUnavailable,
     #[error("Something went wrong on the server. Try again in a moment.")]

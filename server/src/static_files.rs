@@ -15,6 +15,7 @@ const ADMIN_STYLESHEET: &str = concat!(
     include_str!("../static/admin/lists.css"),
     include_str!("../static/admin/dashboard.css"),
     include_str!("../static/admin/calendar.css"),
+    include_str!("../static/admin/content/content.css"),
 );
 
 /// Path, content type and content.
@@ -25,6 +26,16 @@ const FILES: &[(&str, &str, &[u8])] = &[
     ("/static/inter-700.woff2", "font/woff2", include_bytes!("../static/inter-700.woff2")),
     ("/static/admin/admin.css", "text/css; charset=utf-8", ADMIN_STYLESHEET.as_bytes()),
     ("/static/admin/forms.js", "text/javascript; charset=utf-8", include_bytes!("../static/admin/forms.js")),
+    (
+        "/static/admin/content/uploads.js",
+        "text/javascript; charset=utf-8",
+        include_bytes!("../static/admin/content/uploads.js"),
+    ),
+    (
+        "/static/admin/content/preview-player.js",
+        "text/javascript; charset=utf-8",
+        include_bytes!("../static/admin/content/preview-player.js"),
+    ),
     ("/static/admin/icons.svg", "image/svg+xml", include_bytes!("../static/admin/icons.svg")),
     ("/static/admin/favicon.png", "image/png", include_bytes!("../static/admin/favicon.png")),
     ("/static/admin/ribbons.webp", "image/webp", include_bytes!("../static/admin/ribbons.webp")),

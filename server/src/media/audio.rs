@@ -1,16 +1,18 @@
-use std::{fs::File, ops::Range};
+use std::{fs::File, io::ErrorKind, ops::Range};
 
 use symphonia::core::{
-    codecs::audio::{AudioDecoder, AudioDecoderOptions},
+    codecs::audio::{AudioDecoder, AudioDecoderOptions, well_known::CODEC_ID_MP3},
     errors::Error,
     formats::{FormatOptions, FormatReader, TrackType, probe::Hint},
     io::{MediaSourceStream, MediaSourceStreamOptions},
     meta::MetadataOptions,
+    packet::Packet,
 };
 
 use crate::input::InvalidValue;
 
 pub(super) const PREVIEW_DURATION_SEC: u32 = 30;
+const DAMAGED_FILE_MESSAGE: &str = "This audio file is damaged or incomplete. Export it again.";
 const FADE_IN_SEC: f32 = 1.0;
 const FADE_OUT_SEC: f32 = 3.0;
 
@@ -25,14 +27,20 @@ struct AudioReader {
     decoder: Box<dyn AudioDecoder>,
     sample_rate: u32,
     channel_count: u8,
+    /// `None` if the file's header does not state its length.
+    declared_frame_count: Option<u64>,
 }
 
-/// Counts the packets, because a header's length is an estimate in some MP3 files and wrong in a truncated file.
+/// Counts the packets, because a header's length is missing in some files and wrong in a truncated one.
 pub(super) fn measure_duration_sec(file: File) -> Result<u32, InvalidValue> {
     let mut reader = AudioReader::open(file)?;
     let mut frame_count = 0;
-    while let Some(packet) = reader.format.next_packet().map_err(describe_read_error)? {
+    while let Some(packet) = reader.read_packet().map_err(describe_read_error)? {
         frame_count += packet.dur.get();
+    }
+    let missing_frame_count = reader.declared_frame_count.unwrap_or(0).saturating_sub(frame_count);
+    if missing_frame_count > reader.sample_rate.into() {
+        return Err(InvalidValue::new(DAMAGED_FILE_MESSAGE));
     }
     match (frame_count as f64 / f64::from(reader.sample_rate)).round() as u32 {
         0 => Err(InvalidValue::new("This track is shorter than a second.")),
@@ -68,12 +76,24 @@ impl AudioReader {
         let format = symphonia::default::get_probe()
             .probe(&Hint::new(), source, FormatOptions::default(), MetadataOptions::default())
             .ok()?;
-        let parameters = format.default_track(TrackType::Audio)?.codec_params.as_ref()?.audio()?;
+        let track = format.default_track(TrackType::Audio)?;
+        let parameters = track.codec_params.as_ref()?.audio()?;
+        // Symphonia estimates the length of an MP3 file without a LAME header, which is also what sets `delay`.
+        let declared_frame_count =
+            track.num_frames.filter(|_| parameters.codec != CODEC_ID_MP3 || track.delay.is_some());
         let decoder =
             symphonia::default::get_codecs().make_audio_decoder(parameters, &AudioDecoderOptions::default()).ok()?;
         let sample_rate = parameters.sample_rate.filter(|rate| *rate > 0)?;
         let channel_count = parameters.channels.as_ref()?.count().try_into().ok()?;
-        Some(Self { format, decoder, sample_rate, channel_count })
+        Some(Self { format, decoder, sample_rate, channel_count, declared_frame_count })
+    }
+
+    /// Returns `None` at the end of the file, which Symphonia reports as an error in a WAV file of undeclared length.
+    fn read_packet(&mut self) -> Result<Option<Packet>, Error> {
+        match self.format.next_packet() {
+            Err(Error::IoError(error)) if error.kind() == ErrorKind::UnexpectedEof => Ok(None),
+            result => result,
+        }
     }
 
     fn decode_frames(&mut self, frames: Range<u64>) -> Result<Vec<f32>, Error> {
@@ -83,7 +103,7 @@ impl AudioReader {
         let mut packet_samples: Vec<f32> = Vec::new();
         let mut frame_index = 0;
         while frame_index < frames.end
-            && let Some(packet) = self.format.next_packet()?
+            && let Some(packet) = self.read_packet()?
         {
             if frame_index + packet.dur.get() >= preroll_frame_index {
                 self.decoder.decode(&packet)?.copy_to_vec_interleaved(&mut packet_samples);
@@ -116,5 +136,5 @@ fn apply_fades(clip: &mut AudioClip) {
 
 fn describe_read_error(error: Error) -> InvalidValue {
     tracing::info!(%error, "cannot decode uploaded audio");
-    InvalidValue::new("This audio file is damaged or incomplete. Export it again.")
+    InvalidValue::new(DAMAGED_FILE_MESSAGE)
 }

@@ -8,6 +8,7 @@ use image::{
 use crate::input::InvalidValue;
 
 const MAX_SIDE_PIXELS: u32 = 10_000;
+const DAMAGED_IMAGE_MESSAGE: &str = "This picture is damaged or incomplete. Export it again.";
 const JPEG_QUALITY: u8 = 86;
 /// The app's background, which shows through transparent pixels. JPEG has no alpha channel.
 const BACKGROUND_COLOR: Rgba<u8> = Rgba([0x11, 0x11, 0x11, 0xff]);
@@ -35,13 +36,30 @@ pub(super) struct ResizedImage {
 }
 
 pub(super) fn resize_image(bytes: &[u8]) -> Result<ResizedImage, InvalidValue> {
+    if is_truncated_jpeg(bytes) {
+        return Err(InvalidValue::new(DAMAGED_IMAGE_MESSAGE));
+    }
     create_renditions(bytes).map_err(|error| match error {
         ImageError::Unsupported(_) => InvalidValue::new("This isn’t a JPEG, PNG or WebP picture."),
         ImageError::Limits(_) => {
             InvalidValue::new(format!("This picture is too large. Use at most {MAX_SIDE_PIXELS} pixels a side."))
         }
-        _ => InvalidValue::new("This picture is damaged or incomplete. Export it again."),
+        _ => InvalidValue::new(DAMAGED_IMAGE_MESSAGE),
     })
+}
+
+/// The JPEG decoder fills missing rows with gray and reports no error.
+fn is_truncated_jpeg(bytes: &[u8]) -> bool {
+    const START_OF_IMAGE: [u8; 2] = [0xff, 0xd8];
+    const END_OF_IMAGE: [u8; 2] = [0xff, 0xd9];
+
+    let Some(mut remainder) = bytes.strip_prefix(&START_OF_IMAGE) else { return false };
+    // Skips the header segments, because an EXIF thumbnail has an end marker of its own.
+    while let [0xff, 0xc0..=0xfe, length_high, length_low, ..] = *remainder {
+        let segment_length = usize::from(u16::from_be_bytes([length_high, length_low]));
+        remainder = remainder.get(2 + segment_length..).unwrap_or_default();
+    }
+    !remainder.windows(2).rev().any(|marker| marker == END_OF_IMAGE)
 }
 
 fn create_renditions(bytes: &[u8]) -> ImageResult<ResizedImage> {

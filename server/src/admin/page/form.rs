@@ -66,6 +66,11 @@ impl Form {
         saved_value.lines().ne(self.get_value(name).trim().lines()).then_some(saved_value)
     }
 
+    /// Whether the other editor's values of a repeated field differ from the typed ones, in content or order.
+    pub fn has_conflicting_values(&self, name: &str) -> bool {
+        self.saved_form.as_ref().is_some_and(|saved_form| saved_form.get_values(name) != self.get_values(name))
+    }
+
     pub fn parse<T: FromStr<Err = InvalidValue>>(&mut self, name: &str) -> ApiResult<T> {
         self.parse_with(name, str::parse)
     }

@@ -5,6 +5,7 @@ mod applications;
 mod bookings;
 mod calendar;
 mod commands;
+mod content;
 mod dashboard;
 mod days_off;
 mod settings;

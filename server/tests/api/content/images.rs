@@ -83,8 +83,15 @@ async fn file_that_is_not_an_image_is_refused() {
 }
 
 #[tokio::test]
-async fn truncated_image_is_refused() {
+async fn truncated_png_is_refused() {
     assert!(get_error_message(create_png(64, 64)[..60].to_vec()).await.contains("damaged or incomplete"));
+}
+
+#[tokio::test]
+async fn truncated_jpeg_is_refused() {
+    let jpeg = encode_image(RgbImage::new(256, 256), ImageFormat::Jpeg);
+
+    assert!(get_error_message(jpeg[..jpeg.len() - 200].to_vec()).await.contains("damaged or incomplete"));
 }
 
 #[tokio::test]

@@ -1,4 +1,4 @@
-mod audio_fixtures;
+pub mod audio_fixtures;
 mod collections;
 pub mod fixtures;
 mod images;

@@ -59,6 +59,16 @@ async fn stereo_wav_at_96_khz_gives_a_duration_and_a_preview() {
 }
 
 #[tokio::test]
+async fn wav_of_undeclared_length_gives_a_duration_and_a_preview() {
+    let mut wav = create_wav(&create_marker_samples(48_000, 1), 48_000, 1);
+    // A program that writes to a pipe leaves the RIFF and data lengths at their maximum.
+    wav[4..8].fill(0xff);
+    wav[40..44].fill(0xff);
+
+    assert_marker_preview(wav).await;
+}
+
+#[tokio::test]
 async fn aiff_gives_a_duration_and_a_preview() {
     assert_marker_preview(create_aiff(&create_marker_samples(44_100, 1))).await;
 }
@@ -114,8 +124,13 @@ async fn surround_track_is_refused() {
 }
 
 #[tokio::test]
-async fn truncated_track_is_refused() {
+async fn truncated_wav_is_refused() {
     assert_refused(create_tone_wav(4)[..200_000].to_vec(), "damaged or incomplete").await;
+}
+
+#[tokio::test]
+async fn truncated_mp3_is_refused() {
+    assert_refused(include_bytes!("data/truncated.mp3").to_vec(), "damaged or incomplete").await;
 }
 
 #[tokio::test]

@@ -1,0 +1,7 @@
+mod conflicts;
+mod forms;
+mod lists;
+mod publishing;
+mod support;
+mod tracks;
+mod uploads;
