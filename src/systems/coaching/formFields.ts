@@ -26,7 +26,7 @@ function normalizeEmail(text: string): string {
 }
 
 function addMissingScheme(link: string): string {
-    return link === "" || link.includes("://") ? link : `https://${link}`;
+    return link === "" || /^\w+:\/\//.test(link) ? link : `https://${link}`;
 }
 
 export const nameSchema = z
@@ -52,10 +52,10 @@ export const optionalLinkSchema = z
     .refine((link) => link === "" || WEB_LINK_PATTERN.test(link), "Enter a web link like example.com/my-track.")
     .transform((link) => link || undefined);
 
-/** The first message for each invalid field. */
+/** A message for each invalid field, in the schema's order. */
 export function getFieldErrors(formSchema: z.ZodType, values: object): FieldErrors {
     const issues = formSchema.safeParse(values).error?.issues ?? [];
-    return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]).reverse());
+    return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
 }
 
 /** Undefined unless the server refused the value of a form field. */

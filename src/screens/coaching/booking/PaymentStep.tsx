@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from "react";
-import { REQUEST_TIMEOUT_MS } from "@/api/client";
 import { Card } from "@/components/Card";
 import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { ResultBody } from "@/screens/coaching/ResultBody";
@@ -8,6 +7,9 @@ import { CancelSessionButton } from "@/screens/coaching/sessions/CancelSessionBu
 import { PendingPayment } from "@/screens/coaching/sessions/PendingPayment";
 import type { Session, SessionPayment } from "@/systems/coaching/sessions/session";
 import { refreshSessions } from "@/systems/coaching/sessions/sessions";
+
+// Longer than the request timeout, so that a poll never supersedes a slow one before it.
+const POLL_INTERVAL_MS = 20_000;
 
 const MESSAGES: Record<SessionPayment["method"], string> = {
     checkout: "Your time is reserved. The session is confirmed as soon as you’ve paid.",
@@ -19,7 +21,7 @@ export function PaymentStep({ session, payment }: { session: Session; payment: S
 
     // The event stream reports the result at once. Polling covers a network that blocks the stream.
     useEffect(() => {
-        const timer = isVisible ? setInterval(refreshSessions, REQUEST_TIMEOUT_MS) : undefined;
+        const timer = isVisible ? setInterval(refreshSessions, POLL_INTERVAL_MS) : undefined;
         return () => clearInterval(timer);
     }, [isVisible]);
 

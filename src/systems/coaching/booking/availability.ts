@@ -7,7 +7,7 @@ import { createLatestRequest } from "@/systems/connection/latestRequest";
 import { sendRequest } from "@/systems/connection/request";
 
 export interface Availability extends Offers {
-    /** The open slots and this device's hold, soonest first. */
+    /** The slots that this device can book, its own hold included, soonest first. */
     slots: Slot[];
 }
 
@@ -16,13 +16,18 @@ export const availability$ = observable<OpaqueObject<Availability> | null>(null)
 
 export const availabilityFailure$ = observable<Failure | undefined>();
 
+function createAvailability(terms: Offers, slots: Slot[]): Availability {
+    const bookableKinds = terms.offers.filter(({ unavailableReason }) => !unavailableReason).map(({ kind }) => kind);
+    return { ...terms, slots: slots.filter(({ kind }) => bookableKinds.includes(kind)) };
+}
+
 export const refreshAvailability = createLatestRequest(
     () => Promise.all([sendRequest(() => getOffers()), sendRequest(() => listSlots())]),
     ([offers, slots]) =>
         batch(() => {
             availabilityFailure$.set(offers.failure ?? slots.failure);
             if (offers.data && slots.data) {
-                availability$.set(ObservableHint.opaque({ ...offers.data, slots: slots.data }));
+                availability$.set(ObservableHint.opaque(createAvailability(offers.data, slots.data)));
             }
         }),
 );

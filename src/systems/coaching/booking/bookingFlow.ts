@@ -1,5 +1,5 @@
 import { ObservableHint, type OpaqueObject, observable } from "@legendapp/state";
-import type { Failure } from "@/api/failure";
+import { type Failure, isOutcomeUnknown } from "@/api/failure";
 import { holdSlot, releaseHold } from "@/api/generated";
 import { availability$, refreshAvailability } from "@/systems/coaching/booking/availability";
 import { expireHold, heldSlot$, reconcileHold, setHeldSlot } from "@/systems/coaching/booking/hold";
@@ -11,7 +11,7 @@ import { timeZoneOverride$ } from "@/systems/time/timeSettings";
 import type { LocalDate } from "@/systems/time/zonedTime";
 import type { Disposer } from "@/utils/disposers";
 
-export interface FailedRequest {
+interface FailedRequest {
     failure: Failure;
     retryRequest: () => unknown;
 }
@@ -74,7 +74,9 @@ function releaseHeldSlot(): void {
 export function openBookingFlow(): Disposer {
     bookingFlow$.isOpen.set(true);
     const stopReconciling = availability$.onChange(({ value: availability }) => {
-        if (availability && !isRequestInFlight()) {
+        // While a request's outcome is unknown, a hold may be missing because it became a booking.
+        const failure = bookingFlow$.failedRequest.peek()?.failure;
+        if (availability && !isRequestInFlight() && !(failure && isOutcomeUnknown(failure))) {
             reconcileHold(availability.slots.filter(({ id }) => !releasingSlotIds.has(id)));
         }
     });

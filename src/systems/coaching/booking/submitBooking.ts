@@ -5,7 +5,7 @@ import { bookingFlow$, reportFailure, showSession, submitHeldSlot } from "@/syst
 import { setHeldSlot } from "@/systems/coaching/booking/hold";
 import { contact$ } from "@/systems/coaching/contact";
 import { emailSchema, goalsSchema, nameSchema } from "@/systems/coaching/formFields";
-import { findSession, refreshSessions, sessions$, storeSession } from "@/systems/coaching/sessions/sessions";
+import { refreshSessions, sessions$, storeSession } from "@/systems/coaching/sessions/sessions";
 import { sendRequest } from "@/systems/connection/request";
 import { presentToast } from "@/systems/overlays/toast";
 import { createPersistedState } from "@/systems/storage/persistedState";
