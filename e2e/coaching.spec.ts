@@ -114,7 +114,7 @@ test("a retry after a lost response shows the first booking", async ({ page }) =
     await expect(page.getByText("You’re booked")).toBeVisible();
 });
 
-test("a tick made offline survives a reload and reaches the server", async ({ page }) => {
+test("a checklist change made offline survives a reload and reaches the server", async ({ page }) => {
     await page.goto("/book");
     await submitBooking(page, "consult");
     await pressButton(page, "Open My Sessions");

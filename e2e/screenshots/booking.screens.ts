@@ -22,7 +22,7 @@ async function reconnectNetwork(page: Page) {
 
 test("booking a consultation", async ({ page, captureScreen }) => {
     const email = createEmailAddress();
-    await page.goto("/book");
+    await page.goto("/(learn)/book");
     await expect(getTimeButtons(page).first()).toBeVisible();
     await captureScreen("booking-calendar");
 
@@ -52,7 +52,7 @@ test("booking a consultation", async ({ page, captureScreen }) => {
 });
 
 test("booking a paid session", async ({ page, captureScreen }) => {
-    await page.goto("/book");
+    await page.goto("/(learn)/book");
     await submitBooking(page, "session");
     await expect(page.getByRole("button", { name: /^Pay / })).toBeVisible();
     await captureScreen("booking-awaiting-payment");
@@ -64,7 +64,7 @@ test("booking a paid session", async ({ page, captureScreen }) => {
 
 test("booking without a connection", async ({ page, captureScreen }) => {
     await setNetworkCondition(page, "offline");
-    await page.goto("/book");
+    await page.goto("/(learn)/book");
     await expect(page.getByText("Booking needs a connection")).toBeVisible();
     await captureScreen("booking-offline");
 
@@ -92,7 +92,7 @@ test("booking when times run out", async ({ page, request, captureScreen }) => {
         page.route(API_URL + path, (route) => route.fulfill({ json, status }));
 
     await setResponse("/slots", [{ ...soonSlot, status: "held", holdRemainingSeconds: 582 }, ...laterSlots]);
-    await page.goto("/book");
+    await page.goto("/(learn)/book");
     await expect(page.getByText("Starts within 24 hours")).toBeVisible();
     await captureScreen("booking-short-notice");
 

@@ -3,15 +3,17 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
-import { applyOpacity, COLORS } from "@/theme/colors";
+import { applyOpacity } from "@/theme/colors";
 import { mergeClasses } from "@/utils/mergeClasses";
 
 const SUBJECTS = {
-    coaching: { label: "One-to-one coaching", artwork: require("@assets/covers/treeline.jpg") },
-    mentorship: { label: "Six-week mentorship", artwork: require("@assets/covers/ember-range.jpg") },
+    coaching: { label: "One-to-one coaching", artwork: require("@assets/covers/treeline.jpg"), shadeColor: "#041a1a" },
+    mentorship: {
+        label: "Six-week mentorship",
+        artwork: require("@assets/covers/ember-range.jpg"),
+        shadeColor: "#1e0a18",
+    },
 };
-
-const SCRIM_COLORS = [applyOpacity(COLORS.canvas, 0.25), applyOpacity(COLORS.canvas, 0.8)] as const;
 
 interface ArtworkCardProps {
     subject: keyof typeof SUBJECTS;
@@ -22,12 +24,23 @@ interface ArtworkCardProps {
 }
 
 export function ArtworkCard({ subject, title, subtitle, className, children }: ArtworkCardProps): ReactElement {
+    const { label, artwork, shadeColor } = SUBJECTS[subject];
+
     return (
         <Card className={mergeClasses("justify-end pt-12", className)}>
-            <Image aria-hidden accessibilityLabel="" source={SUBJECTS[subject].artwork} className="absolute inset-0" />
-            <LinearGradient colors={SCRIM_COLORS} className="absolute inset-0" />
+            <Image
+                aria-hidden
+                accessibilityLabel=""
+                source={artwork}
+                contentPosition={{ top: "60%", left: "50%" }}
+                className="absolute inset-0"
+            />
+            <LinearGradient
+                colors={[applyOpacity(shadeColor, 0.25), applyOpacity(shadeColor, 0.85)]}
+                className="absolute inset-0"
+            />
             <Text variant="label" className="text-foreground">
-                {SUBJECTS[subject].label}
+                {label}
             </Text>
             <Text role="heading" variant="headline">
                 {title}

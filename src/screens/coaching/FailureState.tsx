@@ -12,11 +12,11 @@ interface FailureStateProps {
 /** Offers no Retry while offline, because the screen loads by itself when the network returns. */
 export function FailureState({ failure, offlineMessage, onRetry }: FailureStateProps): ReactElement {
     if (failure.kind === "offline") {
-        return <EmptyState picture="cloud-offline-outline" title={failure.title} message={offlineMessage} />;
+        return <EmptyState picture="cloud-offline-outline" title="You’re offline" message={offlineMessage} />;
     }
     return (
         <EmptyState
-            picture={failure.kind === "timeout" ? "hourglass-outline" : "cloud-offline-outline"}
+            picture={failure.kind === "timeout" ? "hourglass-outline" : "radio-outline"}
             title={failure.title}
             message={failure.message}
             action={{ label: "Retry", onPress: onRetry }}

@@ -2,6 +2,7 @@ import type { Observable } from "@legendapp/state";
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { TextField } from "@/components/TextField";
+import { useLayout } from "@/hooks/useLayout";
 import type { FormValidation } from "@/screens/coaching/useFormValidation";
 import { MAX_GOALS_LENGTH } from "@/systems/coaching/formFields";
 import { countCodePoints } from "@/utils/text";
@@ -15,6 +16,7 @@ interface GoalsFieldProps {
 
 /** It sets no maxLength, which would cut pasted text and counts UTF-16 units. */
 export function GoalsField({ goals$, placeholder, isOptional, validation }: GoalsFieldProps): ReactElement {
+    const { isTablet } = useLayout();
     const goals = useValue(goals$);
 
     return (
@@ -23,6 +25,7 @@ export function GoalsField({ goals$, placeholder, isOptional, validation }: Goal
             label="Goals"
             hint={isOptional && goals === "" ? "Optional" : `${countCodePoints(goals.trim())} / ${MAX_GOALS_LENGTH}`}
             placeholder={placeholder}
+            className={isTablet ? "min-h-60" : undefined}
             value={goals}
             onChangeText={(text) => goals$.set(text)}
             {...validation.getFieldProps("goals")}

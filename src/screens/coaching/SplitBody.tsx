@@ -2,26 +2,39 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { ScrollBody } from "@/components/ScrollBody";
 import { useLayout } from "@/hooks/useLayout";
-import { mergeClasses } from "@/utils/mergeClasses";
 
 interface SplitBodyProps {
-    /** Spans both panes. */
-    banner?: ReactNode;
-    firstPane: ReactNode;
+    /** Above the children in portrait, and in a pane beside them in landscape. */
+    intro: ReactNode;
+    /** The main button and its notices, which stay in view where there is room. */
+    footer: ReactNode;
+    /** False lets the footer scroll with the content. */
+    canPinFooter?: boolean;
     children: ReactNode;
 }
 
-/** A scrolling body whose two panes are stacked in portrait and side by side in landscape. Rotation remounts neither. */
-export function SplitBody({ banner, firstPane, children }: SplitBodyProps): ReactElement {
-    const { isLandscape } = useLayout();
+/** The body of a form. The children keep their position in the tree, so rotation keeps a field's focus. */
+export function SplitBody({ intro, footer, canPinFooter = true, children }: SplitBodyProps): ReactElement {
+    const { isLandscape, isPhoneLandscape, hasLargeText } = useLayout();
+    const isFooterPinned = canPinFooter && !isPhoneLandscape && !hasLargeText;
 
     return (
-        <ScrollBody isNarrow={!isLandscape}>
-            {banner}
-            <View className={mergeClasses("grow gap-x-4 gap-y-3", isLandscape && "flex-row")}>
-                <View className={mergeClasses("gap-3", isLandscape && "flex-1")}>{firstPane}</View>
-                <View className={mergeClasses("grow gap-3", isLandscape && "flex-1")}>{children}</View>
+        <View className="flex-1 flex-row">
+            {isLandscape && (
+                <View className="-mr-4 flex-1">
+                    <ScrollBody>{intro}</ScrollBody>
+                </View>
+            )}
+            <View className="flex-1">
+                <ScrollBody isNarrow>
+                    {!isLandscape && intro}
+                    {children}
+                    {!isFooterPinned && <View className="mt-auto gap-2">{footer}</View>}
+                </ScrollBody>
+                {isFooterPinned && (
+                    <View className="w-full max-w-[680px] gap-2 self-center px-4 pt-2 pb-4">{footer}</View>
+                )}
             </View>
-        </ScrollBody>
+        </View>
     );
 }

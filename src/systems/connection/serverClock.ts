@@ -1,10 +1,12 @@
+// The Date header is truncated to seconds and delayed by the network, so a smaller offset is measurement error.
+const MIN_CLOCK_OFFSET_MS = 30_000;
+
 let clockOffsetMs = 0;
 
-/** Takes the Date header of a response, which has a resolution of 1 s. */
 export function recordServerDate(dateHeader: string): void {
-    const serverTimeMs = Date.parse(dateHeader);
-    if (!Number.isNaN(serverTimeMs)) {
-        clockOffsetMs = serverTimeMs - Date.now();
+    const offsetMs = Date.parse(dateHeader) - Date.now();
+    if (!Number.isNaN(offsetMs)) {
+        clockOffsetMs = Math.abs(offsetMs) < MIN_CLOCK_OFFSET_MS ? 0 : offsetMs;
     }
 }
 

@@ -33,11 +33,12 @@ export function getDayOffset(instant: Instant, now: Instant, { timeZone }: TimeS
     return differenceInCalendarDays(parseISO(getLocalDate(instant, timeZone)), parseISO(getLocalDate(now, timeZone)));
 }
 
-/** "Thursday, 18:30" within the next six days, and otherwise "Thursday 28 January, 18:30". */
+/** "today, 18:30", "tomorrow, 18:30", "Thursday, 18:30" within six days, and otherwise "Thursday 28 January, 18:30". */
 export function formatUpcomingTime(instant: Instant, now: Instant, settings: TimeSettings): string {
     const dayOffset = getDayOffset(instant, now, settings);
     const style = dayOffset >= 0 && dayOffset < 7 ? "weekday" : "longWithWeekday";
-    return `${formatDate(instant, style, settings)}, ${formatClockTime(instant, settings)}`;
+    const dayText = ["today", "tomorrow"][dayOffset] ?? formatDate(instant, style, settings);
+    return `${dayText}, ${formatClockTime(instant, settings)}`;
 }
 
 /** "New York" for America/New_York. */

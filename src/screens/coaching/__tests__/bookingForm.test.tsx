@@ -7,6 +7,7 @@ import {
     launchApp,
     pressButton,
     pressControl,
+    sendServerEvent,
 } from "@test/coachingApp";
 import { createRefusal } from "@test/fakes/fakeBookingApi";
 import { createErrorResponse, dropConnection, withholdResponse } from "@test/fakes/fakeHttpServer";
@@ -137,6 +138,17 @@ test("a lost response is not mistaken for an expired hold", async () => {
     await submitWithLostResponse();
 
     expect(screen.queryByText("Your hold expired")).not.toBeOnTheScreen();
+});
+
+test("a booking that the event stream confirmed reports no failure when its request times out", async () => {
+    fakeServices.server.setHandler("POST /bookings", (request) => bookingApi.bookSlot(request) && withholdResponse());
+    await pressButton(SUBMIT_LABEL);
+    await sendServerEvent("bookings");
+    await pressButton("Open My Sessions");
+
+    await advanceTime(15_000);
+
+    expect(screen.queryByText(/Couldn’t confirm your booking/)).not.toBeOnTheScreen();
 });
 
 test("the idempotency key survives a relaunch", async () => {

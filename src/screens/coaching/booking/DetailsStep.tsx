@@ -2,10 +2,10 @@ import { useValue } from "@legendapp/state/react";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import type { Slot } from "@/api/generated";
 import { Button } from "@/components/Button";
-import { BookingBanner } from "@/screens/coaching/booking/BookingBanner";
+import { useLayout } from "@/hooks/useLayout";
+import { BookingArtwork } from "@/screens/coaching/booking/BookingArtwork";
 import { BookingNotice } from "@/screens/coaching/booking/BookingNotice";
 import { HeldSlotAction } from "@/screens/coaching/booking/HeldSlotAction";
 import { SlotSummaryCard } from "@/screens/coaching/booking/SlotSummaryCard";
@@ -24,6 +24,7 @@ import {
 
 export function DetailsStep({ availability, slot }: { availability: Availability; slot: Slot }): ReactElement {
     const navigation = useNavigation();
+    const { isTablet, isLandscape } = useLayout();
     const failure = useValue(bookingFlow$.failedRequest)?.failure;
     const validation = useFormValidation(bookingFormSchema, getBookingFormValues, failure);
 
@@ -36,11 +37,28 @@ export function DetailsStep({ availability, slot }: { availability: Availability
         }
     });
 
+    const intro = (
+        <>
+            {(isTablet || isLandscape) && <BookingArtwork topic={slot.kind} />}
+            <SlotSummaryCard availability={availability} slot={slot} />
+        </>
+    );
+    const footer = (
+        <>
+            <BookingNotice />
+            {failure?.code === "consultation_already_used" && (
+                <Button variant="secondary" label="Book a coaching session" onPress={() => selectKind("session")} />
+            )}
+            <HeldSlotAction
+                slot={slot}
+                label={slot.kind === "consult" ? "Book free consultation" : "Continue to payment"}
+                onPress={() => validation.validateForm() && submitBooking(slot.id)}
+            />
+        </>
+    );
+
     return (
-        <SplitBody
-            banner={<BookingBanner kind={slot.kind} />}
-            firstPane={<SlotSummaryCard availability={availability} slot={slot} />}
-        >
+        <SplitBody intro={intro} footer={footer}>
             <ContactFields validation={validation} />
             <GoalsField
                 isOptional
@@ -48,17 +66,6 @@ export function DetailsStep({ availability, slot }: { availability: Availability
                 placeholder="What would you like to work on?"
                 validation={validation}
             />
-            <View className="mt-auto gap-2">
-                <BookingNotice />
-                {failure?.code === "consultation_already_used" && (
-                    <Button variant="secondary" label="Book a coaching session" onPress={() => selectKind("session")} />
-                )}
-                <HeldSlotAction
-                    slot={slot}
-                    label={slot.kind === "consult" ? "Book free consultation" : "Continue to payment"}
-                    onPress={() => validation.validateForm() && submitBooking(slot.id)}
-                />
-            </View>
         </SplitBody>
     );
 }

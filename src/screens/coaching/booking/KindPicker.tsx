@@ -20,7 +20,7 @@ function describeOffer({ lengthMin, price, unavailableReason }: Offer): string {
 }
 
 export function KindPicker({ offers, selectedKind }: { offers: Offer[]; selectedKind: SessionKind }): ReactElement {
-    const { hasLargeText, isPhoneLandscape } = useLayout();
+    const { hasLargeText, isShort } = useLayout();
 
     return (
         <View role="radiogroup" aria-label="Type of session">
@@ -32,13 +32,15 @@ export function KindPicker({ offers, selectedKind }: { offers: Offer[]; selected
                         label={`${KIND_LABELS[offer.kind]}, ${describeOffer(offer)}`}
                         aria-checked={offer.kind === selectedKind}
                         className={mergeClasses(
-                            "grow py-3 pr-0 pl-3",
-                            isPhoneLandscape && "py-2",
+                            "grow py-3 pr-1",
+                            isShort && "py-2 pl-3",
                             offer.kind === selectedKind && "border-accent bg-accent/10",
                         )}
                         onPress={() => selectKind(offer.kind)}
                     >
-                        <Text className="font-semibold text-[14px]">{KIND_LABELS[offer.kind]}</Text>
+                        <Text className={mergeClasses("font-semibold", isShort && "text-caption")}>
+                            {KIND_LABELS[offer.kind]}
+                        </Text>
                         <Text variant="caption">{describeOffer(offer)}</Text>
                     </TouchableCard>
                 ))}

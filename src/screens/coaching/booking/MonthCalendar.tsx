@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
+import { useLayout } from "@/hooks/useLayout";
 import { CalendarDay } from "@/screens/coaching/booking/CalendarDay";
 import { useServerTime } from "@/screens/coaching/useServerTime";
 import { findAdjacentMonths, getMonth, getMonthWeeks } from "@/systems/coaching/booking/calendar";
@@ -22,7 +23,13 @@ interface MonthCalendarProps {
 export function MonthCalendar({ openDates, selectedDate, onSelect }: MonthCalendarProps): ReactElement {
     const timeSettings = useValue(timeSettings$);
     const today = getLocalDate(useServerTime(), timeSettings.timeZone);
-    const weeks = getMonthWeeks(selectedDate, timeSettings.firstWeekday);
+    const { isShort, isLandscape } = useLayout();
+    const monthWeeks = getMonthWeeks(selectedDate, timeSettings.firstWeekday);
+    // A small phone omits the weeks before the first open date, which keeps the times in view.
+    const weeks =
+        isShort && !isLandscape
+            ? monthWeeks.filter((week) => week.some((date) => date >= openDates[0] || date >= selectedDate))
+            : monthWeeks;
     const { previous, next } = findAdjacentMonths(openDates, selectedDate);
 
     return (

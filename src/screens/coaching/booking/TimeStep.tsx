@@ -1,17 +1,17 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { ScrollBody } from "@/components/ScrollBody";
 import { Text } from "@/components/Text";
 import { useLayout } from "@/hooks/useLayout";
-import { BookingBanner } from "@/screens/coaching/booking/BookingBanner";
+import { BookingArtwork } from "@/screens/coaching/booking/BookingArtwork";
 import { BookingNotice } from "@/screens/coaching/booking/BookingNotice";
 import { DayTimes } from "@/screens/coaching/booking/DayTimes";
 import { KindPicker } from "@/screens/coaching/booking/KindPicker";
 import { MonthCalendar } from "@/screens/coaching/booking/MonthCalendar";
 import { NoOpenTimes } from "@/screens/coaching/booking/NoOpenTimes";
 import { TimeStepFooter } from "@/screens/coaching/booking/TimeStepFooter";
+import { UnpaidSessionNotice } from "@/screens/coaching/booking/UnpaidSessionNotice";
 import { SessionSummary } from "@/screens/coaching/SessionSummary";
 import { SplitBody } from "@/screens/coaching/SplitBody";
 import { type Availability, getConnectionFailure } from "@/systems/coaching/booking/availability";
@@ -28,7 +28,7 @@ interface TimeStepProps {
 }
 
 export function TimeStep({ availability, sessionToMove }: TimeStepProps): ReactElement {
-    const { isLandscape } = useLayout();
+    const { isTablet, isPhoneLandscape } = useLayout();
     const timeZone = useValue(timeSettings$.timeZone);
     const kind = useValue(() => sessionToMove?.kind ?? getSelectedKind());
     const heldSlot = useValue(() => (heldSlot$.get()?.kind === kind ? heldSlot$.get() : null));
@@ -43,13 +43,15 @@ export function TimeStep({ availability, sessionToMove }: TimeStepProps): ReactE
             </SessionSummary>
         </Card>
     ) : (
-        <KindPicker offers={availability.offers} selectedKind={kind} />
+        <>
+            <UnpaidSessionNotice />
+            <KindPicker offers={availability.offers} selectedKind={kind} />
+        </>
     );
 
     if (slots.length === 0) {
         return (
-            <ScrollBody isNarrow={!isLandscape}>
-                <BookingBanner kind={kind} />
+            <ScrollBody>
                 {heading}
                 <BookingNotice />
                 <NoOpenTimes offer={availability.offers.find((offer) => offer.kind === kind)} />
@@ -59,30 +61,29 @@ export function TimeStep({ availability, sessionToMove }: TimeStepProps): ReactE
 
     const slotsByDate = groupSlotsByDate(slots, timeZone);
     const date = chosenDate ?? getLocalDate((heldSlot ?? slots[0]).startUtc, timeZone);
-    const footer = <TimeStepFooter availability={availability} slot={heldSlot} sessionToMove={sessionToMove} />;
-    // Until it has something to say, the footer scrolls with the content and leaves a small phone room for the times.
-    const isFooterPinned = !isLandscape && (heldSlot !== null || hasFailure);
+    const calendar = (
+        <MonthCalendar
+            openDates={[...slotsByDate.keys()]}
+            selectedDate={date}
+            onSelect={(selectedDate) => bookingFlow$.date.set(selectedDate)}
+        />
+    );
 
+    // A phone in landscape needs a pane's whole height for the calendar, so the calendar and the heading swap.
     return (
-        <>
-            <SplitBody
-                banner={<BookingBanner kind={kind} />}
-                firstPane={
-                    <>
-                        {!isLandscape && heading}
-                        <MonthCalendar
-                            openDates={[...slotsByDate.keys()]}
-                            selectedDate={date}
-                            onSelect={(selectedDate) => bookingFlow$.date.set(selectedDate)}
-                        />
-                    </>
-                }
-            >
-                {isLandscape && heading}
-                <DayTimes date={date} slots={slotsByDate.get(date) ?? []} />
-                {!isFooterPinned && <View className="mt-auto">{footer}</View>}
-            </SplitBody>
-            {isFooterPinned && <View className="w-full max-w-[680px] self-center px-4 pt-2 pb-4">{footer}</View>}
-        </>
+        <SplitBody
+            intro={
+                <>
+                    {isTablet && <BookingArtwork topic={sessionToMove ? "reschedule" : kind} />}
+                    {isPhoneLandscape ? calendar : heading}
+                </>
+            }
+            footer={<TimeStepFooter availability={availability} slot={heldSlot} sessionToMove={sessionToMove} />}
+            // A disabled button would only hide the times on a small phone.
+            canPinFooter={heldSlot !== null || hasFailure}
+        >
+            {isPhoneLandscape ? heading : calendar}
+            <DayTimes date={date} slots={slotsByDate.get(date) ?? []} />
+        </SplitBody>
     );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import type { Slot } from "@/api/generated";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
@@ -31,7 +30,7 @@ export function TimeStepFooter({ availability, slot, sessionToMove }: TimeStepFo
     };
 
     return (
-        <View className="gap-2">
+        <>
             <BookingNotice />
             {slot && isInsideChangeWindow(slot, availability, nowMs) && (
                 <Notice
@@ -44,6 +43,6 @@ export function TimeStepFooter({ availability, slot, sessionToMove }: TimeStepFo
             ) : (
                 <Button disabled label={label} />
             )}
-        </View>
+        </>
     );
 }

@@ -1,6 +1,5 @@
 import { useValue } from "@legendapp/state/react";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { type Failure, isOutcomeUnknown } from "@/api/failure";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
@@ -36,8 +35,30 @@ export function ApplicationForm(): ReactElement {
         }
     };
 
+    const footer = (
+        <>
+            {!isOnline && (
+                <Notice
+                    tone="warning"
+                    icon="cloud-offline-outline"
+                    title="Offline"
+                    message="Your draft is saved. Send it when you’re back online."
+                />
+            )}
+            {isOnline && failure && !getRefusedField(failure) && (
+                <Notice
+                    tone="danger"
+                    title={failure.title}
+                    message={failure.message}
+                    action={isOutcomeUnknown(failure) ? { label: "Retry", onPress: submitForm } : undefined}
+                />
+            )}
+            <Button label="Send application" isBusy={isSubmitting} disabled={!isOnline} onPress={submitForm} />
+        </>
+    );
+
     return (
-        <SplitBody firstPane={<MentorshipIntro />}>
+        <SplitBody intro={<MentorshipIntro />} footer={footer}>
             <ContactFields validation={validation} />
             <LevelField errorMessage={validation.getErrorMessage("level")} />
             <GoalsField
@@ -57,25 +78,6 @@ export function ApplicationForm(): ReactElement {
                 onChangeText={(text) => applicationDraft$.sampleUrl.set(text)}
                 {...validation.getFieldProps("sampleUrl")}
             />
-            <View className="mt-auto gap-2 pt-1">
-                {!isOnline && (
-                    <Notice
-                        tone="warning"
-                        icon="cloud-offline-outline"
-                        title="Offline"
-                        message="Your draft is saved. Send it when you’re back online."
-                    />
-                )}
-                {isOnline && failure && !getRefusedField(failure) && (
-                    <Notice
-                        tone="danger"
-                        title={failure.title}
-                        message={failure.message}
-                        action={isOutcomeUnknown(failure) ? { label: "Retry", onPress: submitForm } : undefined}
-                    />
-                )}
-                <Button label="Send application" isBusy={isSubmitting} disabled={!isOnline} onPress={submitForm} />
-            </View>
         </SplitBody>
     );
 }

@@ -3,6 +3,7 @@ import { Card } from "@/components/Card";
 import { useLayout } from "@/hooks/useLayout";
 import { ArtworkCard } from "@/screens/coaching/ArtworkCard";
 import { type Fact, FactList } from "@/screens/coaching/FactList";
+import { mergeClasses } from "@/utils/mergeClasses";
 
 const FACTS: Fact[] = [
     { icon: "create-outline", text: "Applying is free, and your draft is saved as you type" },
@@ -16,11 +17,11 @@ export function MentorshipIntro(): ReactElement {
         <>
             <ArtworkCard
                 subject="mentorship"
-                title="From sketches to finished music"
-                subtitle="Six weeks on your own tracks with Slowlight."
-                className={isTablet ? "min-h-72 grow" : undefined}
+                title="Finish what you start"
+                subtitle="Work on your own tracks with Slowlight."
+                className={mergeClasses("pt-8", isTablet && "min-h-80", isLandscape && "grow")}
             />
-            {(isTablet || isLandscape) && (
+            {isTablet && (
                 <Card>
                     <FactList facts={FACTS} />
                 </Card>

@@ -9,7 +9,7 @@ export function AddToCalendarButton({ session, meetingUrl }: { session: Session;
             variant="secondary"
             icon="calendar-outline"
             label="Add to calendar"
-            className="px-3"
+            className="grow px-3"
             onPress={() => addSessionToCalendar(session, meetingUrl)}
         />
     );

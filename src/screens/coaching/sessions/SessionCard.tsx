@@ -34,7 +34,7 @@ export function SessionCard({ session, nowMs }: { session: Session; nowMs: numbe
                                 <Button
                                     icon="videocam"
                                     label="Join"
-                                    className="grow"
+                                    className="min-w-36 grow"
                                     onPress={() => joinMeeting(meetingUrl)}
                                 />
                                 <AddToCalendarButton session={session} meetingUrl={meetingUrl} />

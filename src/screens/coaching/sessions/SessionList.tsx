@@ -40,7 +40,7 @@ export function SessionList({ sessions, period }: { sessions: Session[]; period:
             {listedSessions.map((session) => (
                 <SessionCard key={session.id} session={session} nowMs={nowMs} />
             ))}
-            {(isLandscape || isTablet) && <CoachingCard className={isTablet ? "min-h-64 grow" : undefined} />}
+            {(isLandscape || isTablet) && <CoachingCard className={isTablet ? "min-h-80 grow" : undefined} />}
         </Grid>
     );
 }

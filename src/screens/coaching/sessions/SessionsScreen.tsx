@@ -1,16 +1,15 @@
 import { useValue } from "@legendapp/state/react";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import type { Option } from "@/components/option";
 import { Screen } from "@/components/Screen";
 import { ScrollBody } from "@/components/ScrollBody";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { Skeleton } from "@/components/Skeleton";
 import { FailureState } from "@/screens/coaching/FailureState";
 import { SessionList } from "@/screens/coaching/sessions/SessionList";
+import { SessionsSkeleton } from "@/screens/coaching/sessions/SessionsSkeleton";
 import { useLiveRefresh } from "@/screens/coaching/useLiveRefresh";
 import type { SessionPeriod } from "@/systems/coaching/sessions/session";
 import { refreshSessions, retrySessions, sessions$, sessionsFailure$ } from "@/systems/coaching/sessions/sessions";
@@ -43,7 +42,7 @@ export function SessionsScreen(): ReactElement {
                 {sessions && failure && (
                     <Notice
                         tone="warning"
-                        icon="cloud-offline-outline"
+                        icon={failure.kind === "offline" ? "cloud-offline-outline" : "radio-outline"}
                         title={failure.title}
                         message="Showing your saved sessions."
                         action={failure.kind === "offline" ? undefined : { label: "Retry", onPress: retrySessions }}
@@ -57,12 +56,7 @@ export function SessionsScreen(): ReactElement {
                         onRetry={retrySessions}
                     />
                 )}
-                {!sessions && !failure && (
-                    <Skeleton label="Loading your sessions" className="gap-3">
-                        <View className="h-80 rounded-card bg-raised" />
-                        <View className="h-20 rounded-card bg-raised" />
-                    </Skeleton>
-                )}
+                {!sessions && !failure && <SessionsSkeleton />}
             </ScrollBody>
         </Screen>
     );

@@ -39,6 +39,10 @@ export function resolveAttempt(): Session | undefined {
     return session;
 }
 
+export function isAttemptUnresolved(): boolean {
+    return attempt$.peek() !== null;
+}
+
 export function discardAttempt(): void {
     attempt$.set(null);
 }

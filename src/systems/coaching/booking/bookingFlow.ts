@@ -104,7 +104,7 @@ export function selectKind(kind: SessionKind): void {
 
 export function reportFailure(failure: Failure, retryRequest: FailedRequest["retryRequest"]): void {
     if (!bookingFlow$.isOpen.peek()) {
-        presentToast({ tone: "error", message: `Your booking wasn’t confirmed. ${failure.message}` });
+        presentToast({ tone: "error", message: `Couldn’t confirm your booking. ${failure.message}` });
         return;
     }
     if (failure.code === "hold_expired") {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createBooking, rescheduleBooking } from "@/api/generated";
-import { recordSubmission, resolveAttempt } from "@/systems/coaching/booking/bookingAttempt";
+import { isAttemptUnresolved, recordSubmission, resolveAttempt } from "@/systems/coaching/booking/bookingAttempt";
 import { bookingFlow$, reportFailure, showSession, submitHeldSlot } from "@/systems/coaching/booking/bookingFlow";
 import { setHeldSlot } from "@/systems/coaching/booking/hold";
 import { contact$ } from "@/systems/coaching/contact";
@@ -54,11 +54,11 @@ export async function submitBooking(slotId: string): Promise<void> {
         sendRequest(() => createBooking({ headers, body })),
     );
 
-    if (failure) {
+    if (session) {
+        storeSession(session);
+    } else if (isAttemptUnresolved()) {
         reportFailure(failure, () => submitBooking(slotId));
         await refreshSessions();
-    } else {
-        storeSession(session);
     }
 }
 

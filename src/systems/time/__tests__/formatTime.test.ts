@@ -42,6 +42,7 @@ test("the day offset counts calendar days in the display zone", () => {
 });
 
 test.each([
+    ["2027-01-09T17:30:00Z", "today, 18:30"],
     ["2027-01-15T17:30:00Z", "Friday, 18:30"],
     ["2027-01-16T17:30:00Z", "Saturday 16 January, 18:30"],
 ])("on Saturday 9 January, %s reads %s", (instant, expectedText) => {
