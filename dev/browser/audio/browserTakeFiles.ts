@@ -1,4 +1,5 @@
 import type { TakeFiles } from "@/services/audio/audioServices";
+import { openDatabase } from "../indexedDb";
 
 const FILE_STORE = "files";
 const CHUNK_STORE = "chunks";
@@ -6,22 +7,6 @@ const CHUNK_STORE = "chunks";
 interface FileRecord {
     path: string;
     modifiedAt: number;
-}
-
-function waitForRequest<Result>(request: IDBRequest<Result>): Promise<Result> {
-    return new Promise((resolve, reject) => {
-        request.onsuccess = () => resolve(request.result);
-        request.onerror = () => reject(request.error);
-    });
-}
-
-function openDatabase(): Promise<IDBDatabase> {
-    const request = indexedDB.open("takes");
-    request.onupgradeneeded = () => {
-        request.result.createObjectStore(FILE_STORE);
-        request.result.createObjectStore(CHUNK_STORE);
-    };
-    return waitForRequest(request);
 }
 
 /** A take is alone in its directory, so the directory is a key that survives a rename. */
@@ -35,16 +20,8 @@ function getChunkRange(path: string): IDBKeyRange {
 
 /** Stores each write in IndexedDB under its offset, so takes survive a reload. A download stands in for sharing. */
 export function createBrowserTakeFiles(): TakeFiles {
-    const databasePromise = openDatabase();
+    const queryStore = openDatabase("takes", [FILE_STORE, CHUNK_STORE]);
     let availableByteCount = Number.POSITIVE_INFINITY;
-
-    async function queryStore<Result>(
-        storeName: string,
-        createRequest: (store: IDBObjectStore) => IDBRequest<Result>,
-    ): Promise<Result> {
-        const transaction = (await databasePromise).transaction(storeName, "readwrite");
-        return waitForRequest(createRequest(transaction.objectStore(storeName)));
-    }
 
     function storeFileRecord(path: string): void {
         const record: FileRecord = { path, modifiedAt: Date.now() };

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { VirtualList } from "@/components/VirtualList";
+import { useColumnCount } from "@/hooks/useColumnCount";
 import { useLayout } from "@/hooks/useLayout";
 import { NoTakes } from "@/screens/takes/NoTakes";
 import { RecordingNotice } from "@/screens/takes/RecordingNotice";
@@ -13,18 +14,19 @@ import { TakeSheet, type TakeSheetState } from "@/screens/takes/TakeSheet";
 import { media$ } from "@/systems/playback/media";
 import { recording$ } from "@/systems/takes/recording";
 import { getTotalByteCount, takes$ } from "@/systems/takes/takes";
+import { GRID_GAP } from "@/theme/spacing";
 import { formatByteCount } from "@/utils/format";
 
-const MIN_COLUMN_WIDTH = 350;
+const MIN_COLUMN_WIDTH = 320;
 
 export function TakesScreen(): ReactElement {
     const takes = useValue(takes$);
     const isRecording = useValue(recording$.isActive);
     const mediaItemId = useValue(media$.item.id);
     const [sheetState, setSheetState] = useState<TakeSheetState | null>(null);
-    const { isTablet, hasLargeText, contentWidth } = useLayout();
+    const { isTablet } = useLayout();
+    const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
 
-    const columnCount = hasLargeText ? 1 : Math.max(1, Math.floor(contentWidth / MIN_COLUMN_WIDTH));
     const loadedTake = takes.find(({ id }) => id === mediaItemId);
     const featuredTake = loadedTake ?? takes.at(0);
 
@@ -53,7 +55,7 @@ export function TakesScreen(): ReactElement {
                 <VirtualList
                     data={takes}
                     numColumns={columnCount}
-                    contentContainerStyle={{ gap: 12 }}
+                    contentContainerStyle={{ gap: GRID_GAP }}
                     ListHeaderComponent={header}
                     renderItem={(take) => (
                         <TakeCard take={take} onOpenMenu={() => setSheetState({ take, view: "menu" })} />
