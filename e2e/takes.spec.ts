@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { expect, test } from "./support/fixtures";
-import { openSavedTake, recordTake } from "./support/takes";
+import { openSavedTake, recordFor, recordTake } from "./support/takes";
 
 /** .ci/run checks this file with ffprobe. */
 const SHARED_TAKE_PATH = "test-results/take.wav";
@@ -43,8 +43,7 @@ test("a tap on the waveform plays the take from there to its end", async ({ page
 });
 
 test("a take that is cut off while recording is recovered at the next launch", async ({ page }) => {
-    await page.getByRole("button", { name: "Record", exact: true }).click();
-    await page.getByText("0:03").waitFor();
+    await recordFor(page, 3);
 
     await page.goto("/takes");
 

@@ -1,9 +1,14 @@
 import { expect, type Page } from "@playwright/test";
 
-/** Records on the Soundscape screen until its timer reads durationSec, which must be under a minute. */
-export async function recordTake(page: Page, durationSec: number): Promise<void> {
+/** Presses Record on the Soundscape screen and waits until its timer reaches durationSec, which is under a minute. */
+export async function recordFor(page: Page, durationSec: number): Promise<void> {
     await page.getByRole("button", { name: "Record", exact: true }).click();
-    await page.getByText(`0:${String(durationSec).padStart(2, "0")}`).waitFor();
+    const readElapsedSec = async (): Promise<number> => Number((await page.getByRole("timer").innerText()).slice(2));
+    await expect.poll(readElapsedSec, { intervals: [100], timeout: 60_000 }).toBeGreaterThanOrEqual(durationSec);
+}
+
+export async function recordTake(page: Page, durationSec: number): Promise<void> {
+    await recordFor(page, durationSec);
     await page.getByRole("button", { name: "Stop recording" }).click();
     await expect(page.getByText("Take saved")).toBeVisible();
 }

@@ -18,8 +18,8 @@ interface WaveformProps {
 
 function createIllustrationPeaks(barCount: number): number[] {
     return Array.from({ length: barCount }, (_, index) => {
-        const swell = 0.7 + 0.3 * Math.sin(index * 0.3);
-        return MAX_PEAK_VALUE * swell * (0.4 + 0.6 * Math.abs(Math.sin(index * 1.9)));
+        const swell = 0.85 + 0.15 * Math.sin(index * 0.3);
+        return MAX_PEAK_VALUE * swell * (0.6 + 0.4 * Math.abs(Math.sin(index * 1.9)));
     });
 }
 
@@ -28,7 +28,8 @@ export function Waveform({ peaks, progress, className }: WaveformProps): ReactEl
     const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
     const barCount = Math.floor(width / (BAR_WIDTH + MIN_BAR_GAP));
     const barPaths = (peaks ? resamplePeaks(peaks, barCount) : createIllustrationPeaks(barCount)).map((peak, index) => {
-        const length = (peak / MAX_PEAK_VALUE) * (height - BAR_WIDTH);
+        // Ambient music varies little in level, so the bars show power, which doubles the contrast.
+        const length = (peak / MAX_PEAK_VALUE) ** 2 * (height - BAR_WIDTH);
         return `M${((index + 0.5) * width) / barCount} ${(height - length) / 2}v${length}`;
     });
     const playedBarCount = Math.round(progress * barCount);

@@ -1,14 +1,17 @@
 import type { StereoBlock } from "@/audio/wav/wavFormat";
 
-export const WAVEFORM_PEAK_COUNT = 128;
+/** One peak is measured for each window of this length. */
+export const PEAK_WINDOW_FRAME_COUNT = 1024;
+export const WAVEFORM_PEAK_COUNT = 192;
 export const MAX_PEAK_VALUE = 100;
 
 /** A waveform needs no exact peak. The stride is prime, so that it does not lock to the period of a tone. */
 const PEAK_SCAN_STRIDE = 13;
 
-export function getBlockPeak({ left, right }: StereoBlock): number {
+export function getWindowPeak({ left, right }: StereoBlock, startIndex: number): number {
+    const endIndex = Math.min(startIndex + PEAK_WINDOW_FRAME_COUNT, left.length);
     let peak = 0;
-    for (let index = 0; index < left.length; index += PEAK_SCAN_STRIDE) {
+    for (let index = startIndex; index < endIndex; index += PEAK_SCAN_STRIDE) {
         peak = Math.max(peak, Math.abs(left[index]), Math.abs(right[index]));
     }
     return peak;
@@ -28,8 +31,8 @@ export function resamplePeaks(peaks: ArrayLike<number>, peakCount: number): numb
 }
 
 /** Returns WAVEFORM_PEAK_COUNT integers, scaled so that the highest is MAX_PEAK_VALUE. */
-export function createWaveformPeaks(blockPeaks: ArrayLike<number>): number[] {
-    const peaks = resamplePeaks(blockPeaks, WAVEFORM_PEAK_COUNT);
+export function createWaveformPeaks(windowPeaks: ArrayLike<number>): number[] {
+    const peaks = resamplePeaks(windowPeaks, WAVEFORM_PEAK_COUNT);
     const highestPeak = Math.max(...peaks);
     return peaks.map((peak) => (highestPeak > 0 ? Math.round((MAX_PEAK_VALUE * peak) / highestPeak) : 0));
 }

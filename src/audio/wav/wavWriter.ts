@@ -1,4 +1,4 @@
-import { createWaveformPeaks, getBlockPeak } from "@/audio/wav/peaks";
+import { createWaveformPeaks, getWindowPeak, PEAK_WINDOW_FRAME_COUNT } from "@/audio/wav/peaks";
 import { createWavHeader, encodePcm24, getWavByteCount, type StereoBlock } from "@/audio/wav/wavFormat";
 
 /** Length of a captured block: 171 ms. */
@@ -18,8 +18,8 @@ export interface WavWriter {
 
 /** Streams blocks into file and rewrites the header after each, so the file is a complete WAV at any moment. */
 export function createWavWriter(file: WritableFile, maxFrameCount: number): WavWriter {
-    const blockPeaks = new Float32Array(Math.ceil(maxFrameCount / BLOCK_FRAME_COUNT));
-    let blockCount = 0;
+    const windowPeaks = new Float32Array(Math.ceil(maxFrameCount / PEAK_WINDOW_FRAME_COUNT));
+    let windowCount = 0;
     let frameCount = 0;
 
     return {
@@ -29,10 +29,12 @@ export function createWavWriter(file: WritableFile, maxFrameCount: number): WavW
             file.writeBytes(getWavByteCount(frameCount), encodePcm24(block));
             file.writeBytes(0, createWavHeader(frameCount + block.left.length));
             frameCount += block.left.length;
-            blockPeaks[blockCount] = getBlockPeak(block);
-            blockCount += 1;
+            for (let index = 0; index < block.left.length; index += PEAK_WINDOW_FRAME_COUNT) {
+                windowPeaks[windowCount] = getWindowPeak(block, index);
+                windowCount += 1;
+            }
         },
         getFrameCount: () => frameCount,
-        getPeaks: () => createWaveformPeaks(blockPeaks.subarray(0, blockCount)),
+        getPeaks: () => createWaveformPeaks(windowPeaks.subarray(0, windowCount)),
     };
 }

@@ -39,7 +39,7 @@ export function TakePlayerPanel({ label, take, onRename }: TakePlayerPanelProps)
                             label="Share"
                             onPress={() => shareTake(take)}
                         />
-                        <IconButton icon="pencil-outline" label="Rename" onPress={onRename} />
+                        <IconButton icon="create-outline" label="Rename" onPress={onRename} />
                         <IconButton
                             icon="trash-outline"
                             color={COLORS.danger}

@@ -36,7 +36,7 @@ export function TakeSheet({ state, onChange }: TakeSheetProps): ReactElement {
                     <TakeDetails take={state.take} />
                     <View className="gap-1">
                         <ListRow
-                            icon="pencil-outline"
+                            icon="create-outline"
                             title="Rename"
                             onPress={() => onChange({ ...state, view: "rename" })}
                         />

@@ -1,4 +1,4 @@
-import { createWaveformPeaks, getBlockPeak, WAVEFORM_PEAK_COUNT } from "@/audio/wav/peaks";
+import { createWaveformPeaks, getWindowPeak, PEAK_WINDOW_FRAME_COUNT, WAVEFORM_PEAK_COUNT } from "@/audio/wav/peaks";
 import {
     BYTES_PER_FRAME,
     createWavHeader,
@@ -13,15 +13,13 @@ import { VIEW_TAKES_ACTION } from "@/systems/takes/recordingNotices";
 import { parseTakePath, TAKES_DIRECTORY } from "@/systems/takes/takePath";
 import { removeTake, storeTake, takes$ } from "@/systems/takes/takes";
 
-const PEAK_WINDOW_FRAME_COUNT = 1024;
-
-/** Reads short windows across the file: 0.8 MB, whatever its length. */
+/** Reads short windows across the file: 1.2 MB, whatever its length. */
 async function readPeaks(path: string, frameCount: number): Promise<number[]> {
     const windowPeaks: number[] = [];
     for (let index = 0; index < WAVEFORM_PEAK_COUNT; index++) {
         const offset = getWavByteCount(Math.floor((index * frameCount) / WAVEFORM_PEAK_COUNT));
         const bytes = await getServices().takeFiles.readBytes(path, offset, PEAK_WINDOW_FRAME_COUNT * BYTES_PER_FRAME);
-        windowPeaks.push(getBlockPeak(decodePcm24(bytes)));
+        windowPeaks.push(getWindowPeak(decodePcm24(bytes), 0));
     }
     return createWaveformPeaks(windowPeaks);
 }

@@ -26,19 +26,19 @@ test("the last block is cut at maxFrameCount", () => {
 test("the peaks follow the level, relative to the loudest block", () => {
     const peaks = writeBlocks([0.1, -0.4], 48_000).writer.getPeaks();
 
-    expect(peaks).toEqual([...Array(64).fill(25), ...Array(64).fill(100)]);
+    expect(peaks).toEqual([...Array(96).fill(25), ...Array(96).fill(100)]);
 });
 
 test("one loud block of a long take shows in the peaks", () => {
-    const levels = Array(512).fill(0).with(301, 0.5);
+    const levels = Array(384).fill(0).with(301, 0.5);
 
     expect(
-        writeBlocks(levels, 512 * BLOCK_FRAME_COUNT)
+        writeBlocks(levels, 384 * BLOCK_FRAME_COUNT)
             .writer.getPeaks()
             .indexOf(100),
-    ).toBe(75);
+    ).toBe(150);
 });
 
 test("the peaks of silence are zero", () => {
-    expect(writeBlocks([0], 48_000).writer.getPeaks()).toEqual(Array(128).fill(0));
+    expect(writeBlocks([0], 48_000).writer.getPeaks()).toEqual(Array(192).fill(0));
 });

@@ -43,7 +43,7 @@ describe("a take that a crash cut off", () => {
     test("gets a waveform", () => {
         const [{ peaks }] = takes$.peek();
 
-        expect([peaks[32], peaks[96]]).toEqual([0, 100]);
+        expect([peaks[48], peaks[144]]).toEqual([0, 100]);
     });
 
     test("is announced", () => {
