@@ -14,10 +14,12 @@ import { TakeSheet, type TakeSheetState } from "@/screens/takes/TakeSheet";
 import { media$ } from "@/systems/playback/media";
 import { recording$ } from "@/systems/takes/recording";
 import { getTotalByteCount, takes$ } from "@/systems/takes/takes";
-import { GRID_GAP } from "@/theme/spacing";
+import { GRID_GAP, PAGE_MARGIN } from "@/theme/spacing";
 import { formatByteCount } from "@/utils/format";
 
 const MIN_COLUMN_WIDTH = 320;
+/** Each cell carries half a gap on both sides, because Legend List's own column gap shifts the outer edges. */
+const LIST_PADDING = PAGE_MARGIN - GRID_GAP / 2;
 
 export function TakesScreen(): ReactElement {
     const takes = useValue(takes$);
@@ -31,7 +33,7 @@ export function TakesScreen(): ReactElement {
     const featuredTake = loadedTake ?? takes.at(0);
 
     const header = (
-        <View className="gap-3 pb-3">
+        <View className="gap-3 px-1.5 pb-3">
             {isRecording && <RecordingNotice />}
             {isTablet && featuredTake && (
                 <TakePlayerPanel
@@ -55,10 +57,12 @@ export function TakesScreen(): ReactElement {
                 <VirtualList
                     data={takes}
                     numColumns={columnCount}
-                    contentContainerStyle={{ gap: GRID_GAP }}
+                    contentContainerStyle={{ paddingLeft: LIST_PADDING, paddingRight: LIST_PADDING }}
                     ListHeaderComponent={header}
                     renderItem={(take) => (
-                        <TakeCard take={take} onOpenMenu={() => setSheetState({ take, view: "menu" })} />
+                        <View className="px-1.5 pb-3">
+                            <TakeCard take={take} onOpenMenu={() => setSheetState({ take, view: "menu" })} />
+                        </View>
                     )}
                 />
             )}
