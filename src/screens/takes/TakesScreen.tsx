@@ -42,10 +42,12 @@ export function TakesScreen(): ReactElement {
                     onRename={() => setSheetState({ take: featuredTake, view: "rename" })}
                 />
             )}
-            <Text variant="caption">
-                24-bit · 48 kHz WAV · {formatByteCount(getTotalByteCount(takes))} on this{" "}
-                {isTablet ? "tablet" : "phone"}
-            </Text>
+            {takes.length > 0 && (
+                <Text variant="caption">
+                    24-bit · 48 kHz WAV · {formatByteCount(getTotalByteCount(takes))} on this{" "}
+                    {isTablet ? "tablet" : "phone"}
+                </Text>
+            )}
         </View>
     );
 

@@ -93,6 +93,14 @@ test("a pause suspends the context and keeps the session", async () => {
     expect(getOutputState()).toEqual({ isContextRunning: false, isSessionActive: true });
 });
 
+test.each(["interruptionBegan", "outputDisconnected"])("%s pauses every source", async (type) => {
+    const sources = [await startSource(), await startSource()];
+
+    fakeServices.audioSession.emit({ type });
+
+    expect(sources.map(({ onPause }) => onPause.mock.calls.length)).toEqual([1, 1]);
+});
+
 test("a new source stops a paused one instead of resuming it", async () => {
     const pausedSource = await startSource();
     pauseAudio();
