@@ -10,11 +10,14 @@ const PEAK_SCAN_STRIDE = 13;
 
 export function getWindowPeak({ left, right }: StereoBlock, startIndex: number): number {
     const endIndex = Math.min(startIndex + PEAK_WINDOW_FRAME_COUNT, left.length);
-    let peak = 0;
+    let peakPower = 0;
     for (let index = startIndex; index < endIndex; index += PEAK_SCAN_STRIDE) {
-        peak = Math.max(peak, Math.abs(left[index]), Math.abs(right[index]));
+        const power = left[index] * left[index] + right[index] * right[index];
+        if (power > peakPower) {
+            peakPower = power;
+        }
     }
-    return peak;
+    return Math.sqrt(peakPower / 2);
 }
 
 /** Reduces by taking the maximum of each span, and stretches by repeating values. */
