@@ -13,7 +13,7 @@ export function MacroSlider({ macroId }: { macroId: MacroId }): ReactElement {
 
     return (
         <View className="flex-row gap-2">
-            <Slider {...sliderProps} className="min-h-[52px] flex-1 gap-2.5 pt-1">
+            <Slider {...sliderProps} className="min-h-[46px] flex-1 gap-2 pt-1">
                 <View className="flex-row items-center justify-between">
                     <Text className="shrink font-medium text-[14px]">{sliderProps.label}</Text>
                     <Text variant="caption" isTabular>

@@ -29,7 +29,7 @@ export function SleepTimerButton(): ReactElement {
                 onPress={() => setIsSheetOpen(true)}
             />
             <Sheet isOpen={isSheetOpen} title="Sleep timer" onClose={() => setIsSheetOpen(false)}>
-                <Text className="text-muted">The music fades over the last 30 seconds, then stops.</Text>
+                <Text className="text-muted">The music fades over the last 30 seconds.</Text>
                 <OptionList
                     label="Stop after"
                     options={[null, ...getServices().sleepTimerMinutes].map((value) => ({
