@@ -21,6 +21,8 @@ interface TextProps extends NativeTextProps {
     variant?: keyof typeof VARIANTS;
     /** Gives digits equal widths, so a changing number does not shift. */
     isTabular?: boolean;
+    /** Never an array: NativeWind appends to it at each render, and React Compiler reuses it. */
+    style?: TextStyle;
 }
 
 export function Text({ variant = "body", isTabular, className, style, ...props }: TextProps): ReactElement {
@@ -28,7 +30,7 @@ export function Text({ variant = "body", isTabular, className, style, ...props }
         <NativeText
             maxFontSizeMultiplier={VARIANTS[variant].maxFontScale}
             className={mergeClasses("font-sans text-foreground", VARIANTS[variant].className, className)}
-            style={isTabular ? [TABULAR_NUMERALS, style] : style}
+            style={isTabular ? { ...TABULAR_NUMERALS, ...style } : style}
             {...props}
         />
     );

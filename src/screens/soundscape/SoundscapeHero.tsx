@@ -19,7 +19,7 @@ export function SoundscapeHero({ style, children }: SoundscapeHeroProps): ReactE
     const { isPhoneLandscape } = useLayout();
 
     return (
-        <View className="justify-between" style={[{ paddingTop, paddingLeft }, style]}>
+        <View className="justify-between" style={{ paddingTop, paddingLeft, ...style }}>
             <SoundscapeVisualizer />
             <Scrim className={isPhoneLandscape ? "h-56" : undefined} />
             <View className="flex-row justify-between px-4 py-2">
