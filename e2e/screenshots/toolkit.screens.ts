@@ -15,6 +15,7 @@ test("Tempo & Delay", async ({ page, captureScreen }) => {
     await page.getByRole("button", { name: "Done" }).click();
 
     await bpmField.fill("20,3");
+    await bpmField.blur();
     await captureScreen("tempo-longest-values");
 
     await bpmField.fill("301");
@@ -39,7 +40,7 @@ test("Scales & Chords", async ({ page, captureScreen }) => {
 
     await page.getByRole("button", { name: "Key and scale" }).click();
     await page.getByRole("radio", { name: "Harmonic minor" }).click();
-    await page.getByRole("radio", { name: /^E(♭| flat)/ }).click();
+    await page.getByRole("radio", { name: "E flat" }).click();
     await page.getByRole("button", { name: "Done" }).click();
     await page.getByRole("switch", { name: "Sevenths" }).click();
     await captureScreen("scales-sevenths");

@@ -20,6 +20,8 @@ export function ReadingCard(): ReactElement {
     const { midiNote, cents } = useValue(getCurrentReading);
     const referenceHz = useValue(referenceHz$);
     const { name, octave } = spellNote(midiNote);
+    const [letter, accidental] = name;
+    const smallSizeClass = isTablet ? "text-[58px]" : "text-[40px]";
     const centsText = `${formatCents(cents)} ${Math.abs(cents) === 1 ? "cent" : "cents"}`;
     const color = cents === 0 ? COLORS.success : TOOL_COLORS.notes;
 
@@ -32,11 +34,11 @@ export function ReadingCard(): ReactElement {
                         variant="display"
                         className={mergeClasses("-mt-[16%] text-center", isTablet && "text-[124px] leading-[140px]")}
                     >
-                        {name}
-                        <Text
-                            variant="display"
-                            className={mergeClasses("text-muted", isTablet ? "text-[58px]" : "text-[40px]")}
-                        >
+                        {letter}
+                        <Text variant="display" className={smallSizeClass}>
+                            {accidental}
+                        </Text>
+                        <Text variant="display" className={mergeClasses("text-muted", smallSizeClass)}>
                             {octave}
                         </Text>
                     </Text>

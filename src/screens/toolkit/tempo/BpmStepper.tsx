@@ -59,7 +59,7 @@ export function BpmStepper(): ReactElement {
             />
             {errorMessage ? (
                 <Text role="alert" variant="caption" className="w-full py-1 text-center text-danger">
-                    {`${errorMessage} Keeping ${bpm} BPM.`}
+                    {`${errorMessage}\nKeeping ${bpm} BPM.`}
                 </Text>
             ) : null}
         </View>
