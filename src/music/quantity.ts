@@ -16,7 +16,7 @@ export interface Quantity {
     example: string;
 }
 
-export type ParseResult = { value: number; errorMessage?: undefined } | { value?: undefined; errorMessage: string };
+type ParseResult = { value: number; errorMessage?: undefined } | { value?: undefined; errorMessage: string };
 
 export function roundToDecimals(value: number, decimalCount: number): number {
     return Number(value.toFixed(decimalCount));

@@ -7,7 +7,7 @@ const DEFAULT_TONICS = ["C", "C#", "D", "Eb", "E", "F", "F#", "G", "G#", "A", "B
 /** These scales fit no key signature, so they are written with the simplest name of each note. */
 const SIMPLIFIED_SCALE_IDS: readonly ScaleId[] = ["whole_tone", "blues"];
 
-export interface SpelledNote {
+interface SpelledNote {
     /** Letter and accidental, such as "B♭". */
     name: string;
     /** Scientific octave: C4 is middle C. */

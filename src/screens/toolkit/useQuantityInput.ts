@@ -12,7 +12,7 @@ interface Draft {
     fallbackValue: number;
 }
 
-export interface QuantityInput {
+interface QuantityInput {
     inputProps: TextInputProps;
     errorMessage?: string;
 }

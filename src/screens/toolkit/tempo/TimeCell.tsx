@@ -20,7 +20,8 @@ interface TimeCellProps {
 }
 
 export function TimeCell({ name, durationMs, isPeriod, className, children }: TimeCellProps): ReactElement {
-    const { isCompact } = useToolLayout();
+    const { isCompact, hasLargeText } = useToolLayout();
+    const hasSmallType = isCompact && !hasLargeText;
     const copyUnit = useValue(toolSettings$.copyUnit);
     const unit = isPeriod ? copyUnit : "ms";
     const otherUnit = unit === "ms" ? "Hz" : "ms";
@@ -40,13 +41,15 @@ export function TimeCell({ name, durationMs, isPeriod, className, children }: Ti
                 isTabular
                 className={mergeClasses(
                     "font-semibold tracking-[-0.3px]",
-                    isCompact && "text-[12px] leading-4",
+                    hasSmallType && "text-[12px] leading-4",
                     isCopied && "text-link",
                 )}
             >
                 {texts[unit]}
                 {isPeriod && (
-                    <Text className={mergeClasses("font-normal text-muted", isCompact ? "text-[10px]" : "text-[12px]")}>
+                    <Text
+                        className={mergeClasses("font-normal text-muted", hasSmallType ? "text-[10px]" : "text-[12px]")}
+                    >
                         {" "}
                         {unit}
                     </Text>
