@@ -21,7 +21,8 @@ const CHARACTER_WIDTH = 9.5;
 /** Uses as few rows as the longest name allows, and fills them evenly. */
 function getColumnCount(chords: readonly Chord[], contentWidth: number, fontScale: number): number {
     const nameWidth = Math.max(...chords.map(({ name }) => name.length)) * CHARACTER_WIDTH * fontScale;
-    const maxColumnCount = Math.floor(contentWidth / Math.max(MIN_TILE_WIDTH, nameWidth + TILE_PADDING));
+    const tileWidth = Math.max(MIN_TILE_WIDTH, nameWidth + TILE_PADDING);
+    const maxColumnCount = Math.max(1, Math.floor(contentWidth / tileWidth));
     return Math.ceil(chords.length / Math.ceil(chords.length / maxColumnCount));
 }
 
