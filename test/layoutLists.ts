@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { Dimensions, ScrollView } from "react-native";
+import { VirtualList } from "@/components/VirtualList";
 
 const ROW_HEIGHT = 100;
 
@@ -9,9 +10,10 @@ const ROW_HEIGHT = 100;
  */
 export async function layoutLists() {
     const { width, height } = Dimensions.get("window");
-    for (const list of await screen.findAllByTestId("virtual-list")) {
-        fireEvent(list, "layout", { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
-        const rows = list.findAll(({ type, props }: typeof list) => String(type) === "View" && props.onLayout);
+    for (const list of screen.UNSAFE_queryAllByType(VirtualList)) {
+        const scrollView = list.findByType(ScrollView);
+        fireEvent(scrollView, "layout", { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+        const rows = scrollView.findAll(({ type, props }: typeof list) => String(type) === "View" && props.onLayout);
         act(() => {
             for (const row of rows) {
                 row.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, width, height: ROW_HEIGHT } } });

@@ -1,23 +1,26 @@
 import { useState } from "react";
-import { useLayout } from "@/hooks/useLayout";
+
 import { openRoute } from "@/utils/navigation";
 
 interface ListSelection<Item> {
-    /** The item of a SplitView's detail pane, at first the list's first. undefined on a narrow screen. */
+    /** The item of a SplitView's detail pane, at first the list's first. undefined without a pane. */
     selectedItem: Item | undefined;
-    /** Fills the detail pane, or on a narrow screen opens `${routePrefix}/${item.id}`. */
+    /** Fills the detail pane, or without one opens `${routePrefix}/${item.id}`. */
     selectItem: (item: Item) => void;
 }
 
-export function useListSelection<Item extends { id: string }>(items: Item[], routePrefix: string): ListSelection<Item> {
-    const { isTwoPane } = useLayout();
+export function useListSelection<Item extends { id: string }>(
+    items: Item[],
+    routePrefix: string,
+    hasDetailPane: boolean,
+): ListSelection<Item> {
     const [selectedId, setSelectedId] = useState<string>();
 
     return {
-        selectedItem: isTwoPane ? (items.find(({ id }) => id === selectedId) ?? items[0]) : undefined,
+        selectedItem: hasDetailPane ? (items.find(({ id }) => id === selectedId) ?? items[0]) : undefined,
         selectItem: ({ id }) => {
             setSelectedId(id);
-            if (!isTwoPane) {
+            if (!hasDetailPane) {
                 openRoute(`${routePrefix}/${id}`);
             }
         },

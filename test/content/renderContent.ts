@@ -7,9 +7,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 /** Lets requests and timers finish, then lays out any list that has appeared. */
 export async function flushUpdates() {
     await act(() => jest.advanceTimersByTimeAsync(100));
-    if (screen.queryAllByTestId("virtual-list").length > 0) {
-        await layoutLists();
-    }
+    await layoutLists();
 }
 
 /** Mounts the app at initialUrl against a server with this catalog, and waits for the first sync. */

@@ -1,9 +1,12 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { Image } from "@/api/generated";
 import { BlurredImage } from "@/screens/content/BlurredImage";
 import { applyOpacity, COLORS } from "@/theme/colors";
+
+const MAX_HEIGHT = 460;
+const WINDOW_HEIGHT_RATIO = 0.58;
 
 export interface BackdropProps {
     image?: Image | null;
@@ -19,14 +22,15 @@ function getScrimColor(opacity: number): string {
 
 /** The blurred light of a picture at the top of a page, which fades into the canvas. */
 export function Backdrop({ image, tintColor = COLORS.accent, isBright }: BackdropProps): ReactElement {
+    const height = Math.min(MAX_HEIGHT, Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO));
     const [topColor, upperColor] = (isBright ? [0.2, 0.45] : [0.5, 0.62]).map(getScrimColor);
 
     return (
         <View
             aria-hidden
             pointerEvents="none"
-            className="absolute inset-x-0 top-0 h-[480px] max-h-full overflow-hidden"
-            style={{ backgroundColor: applyOpacity(image?.accentColor ?? tintColor, 0.5) }}
+            className="absolute inset-x-0 top-0 max-h-full overflow-hidden"
+            style={{ height, backgroundColor: applyOpacity(image?.accentColor ?? tintColor, 0.5) }}
         >
             {image && <BlurredImage image={image} />}
             <LinearGradient

@@ -1,4 +1,5 @@
 import { useValue } from "@legendapp/state/react";
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Message } from "@/api/generated";
@@ -7,6 +8,7 @@ import { TouchableCard } from "@/components/TouchableCard";
 import { TOPICS } from "@/screens/inbox/topics";
 import { useListTimestamp } from "@/screens/inbox/useListTimestamp";
 import { isMessageUnread } from "@/systems/inbox/readState";
+import { applyOpacity } from "@/theme/colors";
 import { getExcerpt } from "@/utils/richText";
 
 interface MessageCardProps {
@@ -19,7 +21,7 @@ interface MessageCardProps {
 export function MessageCard({ message, isLarge, onSelect }: MessageCardProps): ReactElement {
     const isUnread = useValue(() => isMessageUnread(message));
     const timestamp = useListTimestamp(message.publishedAt);
-    const topicLabel = TOPICS[message.topic].label;
+    const { label: topicLabel, color } = TOPICS[message.topic];
     const excerpt = getExcerpt(message.body);
 
     return (
@@ -28,6 +30,12 @@ export function MessageCard({ message, isLarge, onSelect }: MessageCardProps): R
             className="grow justify-between gap-1.5"
             onPress={() => onSelect(message)}
         >
+            {isLarge && (
+                <LinearGradient
+                    colors={[applyOpacity(color, 0), applyOpacity(color, 0.22)]}
+                    className="absolute inset-0"
+                />
+            )}
             <View className="flex-row items-center gap-2">
                 <Text variant="label" className="flex-1">
                     {topicLabel} · {timestamp}

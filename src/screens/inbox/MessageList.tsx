@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import type { Message } from "@/api/generated";
 import { SplitView } from "@/components/SplitView";
 import { VirtualList } from "@/components/VirtualList";
+import { useLayout } from "@/hooks/useLayout";
 import { useListSelection } from "@/hooks/useListSelection";
 import { DetailPane } from "@/screens/content/DetailPane";
 import { MessageDetail } from "@/screens/inbox/MessageDetail";
@@ -16,7 +17,7 @@ import { markMessageRead } from "@/systems/inbox/readState";
 
 export function MessageList(): ReactElement {
     const { items: messages, hasOlderMessages } = useMessages();
-    const { selectedItem, selectItem } = useListSelection(messages, "/messages");
+    const { selectedItem, selectItem } = useListSelection(messages, "/messages", useLayout().isTwoPane);
 
     const openMessage = (message: Message): void => {
         markMessageRead(message);

@@ -18,7 +18,7 @@ export function MessageScreen(): ReactElement {
     }, [message]);
 
     return message ? (
-        <DetailScreen title={message.title} tintColor={TOPICS[message.topic].color}>
+        <DetailScreen key={message.id} title={message.title} tintColor={TOPICS[message.topic].color}>
             <MessageDetail message={message} onSelect={({ id }) => router.replace(`/messages/${id}`)} />
         </DetailScreen>
     ) : (

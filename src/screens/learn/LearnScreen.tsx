@@ -26,7 +26,7 @@ import { openRoute } from "@/utils/navigation";
 const MIN_VIDEO_WIDTH = 224;
 
 export function LearnScreen(): ReactElement {
-    const { isTwoPane, hasLargeText } = useLayout();
+    const { isTablet, isLandscape, hasLargeText } = useLayout();
     const videoColumnCount = useColumnCount(MIN_VIDEO_WIDTH);
     const courseUrl = useCollection("settings")?.courseUrl;
     const videos = useCollection("videos")?.items ?? [];
@@ -41,10 +41,12 @@ export function LearnScreen(): ReactElement {
         >
             <ScrollBody onRefresh={refreshContent}>
                 {hasLessons && <ConnectionNotice />}
-                <View className={mergeClasses("gap-3", isTwoPane && "flex-row")}>
-                    <CoachingCard className={mergeClasses(isTwoPane && "flex-[2]")} />
-                    <View className={mergeClasses(isTwoPane && "flex-1")}>
-                        <Grid columnCount={isTwoPane || hasLargeText || !courseUrl ? 1 : 2}>
+                <View className={mergeClasses("gap-3", isLandscape && "flex-row")}>
+                    <CoachingCard
+                        className={mergeClasses(isLandscape && "flex-[2]", isTablet && !isLandscape && "min-h-64")}
+                    />
+                    <View className={mergeClasses(isLandscape && "flex-1")}>
+                        <Grid columnCount={isLandscape || hasLargeText || !courseUrl ? 1 : 2}>
                             <MentorshipCard />
                             {courseUrl ? (
                                 <ShortcutCard

@@ -27,6 +27,7 @@ export function ReleaseScreen(): ReactElement {
 
     return (
         <DetailScreen
+            key={release.id}
             isBright
             title={release.title}
             image={release.cover}

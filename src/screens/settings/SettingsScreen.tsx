@@ -17,7 +17,7 @@ export function SettingsScreen(): ReactElement {
 
     return (
         <Screen title="Settings">
-            <ScrollBody>
+            <ScrollBody className="pt-3">
                 <Grid columnCount={columnCount} gap={20}>
                     <View className="gap-5">
                         <SettingsGroup title="Notifications">

@@ -33,7 +33,7 @@ export function ProductScreen(): ReactElement {
     const galleryWidth = Math.round((contentWidth - 2 * PAGE_MARGIN) * (hasTwoColumns ? GALLERY_WIDTH_RATIO : 1));
 
     return (
-        <DetailScreen title={product.name} image={product.images[0]}>
+        <DetailScreen key={product.id} title={product.name} image={product.images[0]}>
             <View className={mergeClasses("gap-5 pt-1", hasTwoColumns && "flex-row items-start gap-7")}>
                 {product.images.length > 0 && <ProductGallery images={product.images} width={galleryWidth} />}
                 <View className={mergeClasses("gap-4", hasTwoColumns && "flex-1")}>
@@ -55,8 +55,8 @@ export function ProductScreen(): ReactElement {
                 <Section title="More from the shop" className="pt-6">
                     <Shelf
                         items={otherProducts}
-                        minItemWidth={250}
-                        renderItem={(item) => <ItemCard {...linkToProduct(item)} />}
+                        minItemWidth={216}
+                        renderItem={(item) => <ItemCard {...linkToProduct(item)} subtitle={item.tagline} />}
                     />
                 </Section>
             )}

@@ -35,7 +35,7 @@ export function ArticleCard({ entry, isSelected, onSelect }: ArticleCardProps): 
                 />
             )}
             <View className="gap-1 p-3.5">
-                <Text variant="label" numberOfLines={1}>
+                <Text variant="label" numberOfLines={2}>
                     {label}
                 </Text>
                 <Text variant="lead" numberOfLines={2} className="font-semibold leading-[22px]">

@@ -1,23 +1,26 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import type { StoryEntry } from "@/api/generated";
 import { SplitView } from "@/components/SplitView";
 import { VirtualList } from "@/components/VirtualList";
+import { useLayout } from "@/hooks/useLayout";
 import { useListSelection } from "@/hooks/useListSelection";
 import { DetailPane } from "@/screens/content/DetailPane";
 import { Article } from "@/screens/story/Article";
 import { ArticleCard } from "@/screens/story/ArticleCard";
 import { refreshContent } from "@/systems/content/refreshContent";
-import { GRID_GAP } from "@/theme/spacing";
 
 export function ArticleList({ entries }: { entries: StoryEntry[] }): ReactElement {
-    const { selectedItem, selectItem } = useListSelection(entries, "/stories");
+    // On its side, a phone has too little height to read under the section control.
+    const { isTwoPane, isPhoneLandscape } = useLayout();
+    const { selectedItem, selectItem } = useListSelection(entries, "/stories", isTwoPane && !isPhoneLandscape);
 
     return (
         <SplitView
             detail={
                 selectedItem && (
                     <DetailPane key={selectedItem.id} image={selectedItem.image}>
-                        <Article entry={selectedItem} />
+                        <Article entry={selectedItem} onSelect={selectItem} />
                     </DetailPane>
                 )
             }
@@ -25,9 +28,10 @@ export function ArticleList({ entries }: { entries: StoryEntry[] }): ReactElemen
             <VirtualList
                 data={entries}
                 estimatedItemSize={190}
-                columnWrapperStyle={{ rowGap: GRID_GAP }}
                 renderItem={(entry) => (
-                    <ArticleCard entry={entry} isSelected={entry === selectedItem} onSelect={selectItem} />
+                    <View className="mx-auto w-full max-w-[600px] pb-3">
+                        <ArticleCard entry={entry} isSelected={entry === selectedItem} onSelect={selectItem} />
+                    </View>
                 )}
                 onRefresh={refreshContent}
             />

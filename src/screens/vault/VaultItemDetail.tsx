@@ -38,7 +38,7 @@ export function VaultItemDetail({ item }: { item: VaultItem }): ReactElement {
                     isLarge
                     image={artwork}
                     placeholderIcon={VAULT_TYPE_ICONS[type]}
-                    className="aspect-[3/2] w-full rounded-card"
+                    className="aspect-video w-full rounded-card"
                 />
             )}
             <DetailHeading label={VAULT_TYPE_LABELS[type]} title={title} details={`Free · Added ${publishDate}`} />

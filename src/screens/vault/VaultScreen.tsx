@@ -28,9 +28,9 @@ const TYPE_OPTIONS: Option<VaultItemType>[] = [
 export function VaultScreen(): ReactElement {
     const vaultItems = useCollection("vaultItems")?.items ?? [];
     const { filteredItems, filterValue, filterChips } = useFilter(vaultItems, TYPE_OPTIONS, ({ type }) => type);
-    const { selectedItem, selectItem } = useListSelection(filteredItems, "/vault-items");
-    const { isTwoPane, contentWidth } = useLayout();
-    const hasDescriptions = !isTwoPane && contentWidth >= MIN_WIDTH_FOR_DESCRIPTIONS;
+    const { isTwoPane, isTablet, isLandscape, contentWidth } = useLayout();
+    const { selectedItem, selectItem } = useListSelection(filteredItems, "/vault-items", isTwoPane);
+    const hasDescriptions = isTwoPane ? isTablet && isLandscape : contentWidth >= MIN_WIDTH_FOR_DESCRIPTIONS;
 
     return (
         <Screen title="Vault">

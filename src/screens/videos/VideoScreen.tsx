@@ -30,7 +30,7 @@ export function VideoScreen(): ReactElement {
     const otherVideos = videos.items.filter(({ id }) => id !== video.id);
 
     return (
-        <DetailScreen title={video.title} image={video.thumbnail}>
+        <DetailScreen key={video.id} title={video.title} image={video.thumbnail}>
             <View className={mergeClasses("gap-5 pt-1", isLandscape && "flex-row items-start gap-6")}>
                 <View className={isLandscape ? "w-[62%]" : "w-full"}>
                     <VideoStage video={video} isAvailable={isOnline} />

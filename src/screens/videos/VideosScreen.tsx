@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import type { VideoType } from "@/api/generated";
 import type { Option } from "@/components/option";
 import { Screen } from "@/components/Screen";
-import { useLayout } from "@/hooks/useLayout";
 import { TileGrid } from "@/screens/content/TileGrid";
 import { useCollection } from "@/screens/content/useCollection";
 import { useFilter } from "@/screens/content/useFilter";
+import { useWideTileWidth } from "@/screens/content/useWideTileWidth";
 import { VideoTile } from "@/screens/videos/VideoTile";
 import { openRoute } from "@/utils/navigation";
 
@@ -16,7 +16,7 @@ const TYPE_OPTIONS: Option<VideoType>[] = [
 ];
 
 export function VideosScreen(): ReactElement {
-    const { isPhoneLandscape } = useLayout();
+    const minTileWidth = useWideTileWidth();
     const videos = useCollection("videos")?.items ?? [];
     const { filteredItems, filterValue, filterChips } = useFilter(videos, TYPE_OPTIONS, ({ type }) => type);
 
@@ -27,7 +27,7 @@ export function VideosScreen(): ReactElement {
                 key={filterValue}
                 collectionName="videos"
                 items={filteredItems}
-                minTileWidth={isPhoneLandscape ? 220 : 280}
+                minTileWidth={minTileWidth}
                 aspectRatio={16 / 9}
                 offlineReason="Videos need a connection."
                 renderTile={(video) => <VideoTile video={video} />}

@@ -2,7 +2,7 @@ import { observable } from "@legendapp/state";
 import type { Image } from "@/api/generated";
 import { getServices } from "@/services/services";
 import { downloadAtomically } from "@/systems/content/atomicFiles";
-import { type Content, content$ } from "@/systems/content/content";
+import { COLLECTION_NAMES, type Content, content$ } from "@/systems/content/content";
 import { getMediaId, resolveMediaUrl } from "@/systems/content/mediaUrl";
 import { coalesceCalls } from "@/utils/coalesceCalls";
 
@@ -50,7 +50,12 @@ export async function loadCachedImages(): Promise<void> {
 
 /** Downloads every image of the content, opened or not, and deletes those that it no longer has. */
 export const syncImages = coalesceCalls(async (): Promise<void> => {
-    const imagesByPath = new Map(listImages(content$.peek()).map((image) => [getImagePath(image), image]));
+    const content = content$.peek();
+    // The images of a collection that is not in memory would count as unused.
+    if (!COLLECTION_NAMES.every((name) => content[name])) {
+        return;
+    }
+    const imagesByPath = new Map(listImages(content).map((image) => [getImagePath(image), image]));
     const cachedUris = imageUrisByPath$.peek();
 
     for (const path of Object.keys(cachedUris).filter((cachedPath) => !imagesByPath.has(cachedPath))) {

@@ -9,7 +9,6 @@ import { deleteUnlistedDownloads } from "@/systems/vault/downloads";
 export async function refreshContent(): Promise<void> {
     await syncCollections();
     await deliverNewMessages();
-    // After a failure a collection may be absent, and its files would count as unused.
     if (!syncState$.failure.peek()) {
         void syncImages();
         await deleteUnlistedDownloads();
