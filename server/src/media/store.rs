@@ -1,11 +1,11 @@
-use std::{fs::File, io::SeekFrom, ops::Range, path::PathBuf, sync::Arc};
+use std::{fs::File, io::SeekFrom, ops::Range, path::PathBuf, sync::Arc, time::Duration};
 
 use anyhow::Context;
 use axum::body::Body;
 use clap::Args;
 use futures_util::{StreamExt, TryStreamExt};
 use object_store::{
-    GetOptions, GetResultPayload, ObjectStore, ObjectStoreExt, WriteMultipart, aws::AmazonS3Builder,
+    ClientOptions, GetOptions, GetResultPayload, ObjectStore, ObjectStoreExt, WriteMultipart, aws::AmazonS3Builder,
     local::LocalFileSystem, path::Path,
 };
 use tokio::io::{AsyncReadExt, AsyncSeekExt};
@@ -15,6 +15,7 @@ use uuid::Uuid;
 
 /// object_store reads a local file in chunks of 8 KiB, each in a blocking task of its own, which limits throughput.
 const FILE_CHUNK_BYTES: usize = 256 * 1024;
+const S3_READ_TIMEOUT: Duration = Duration::from_secs(60);
 
 #[derive(Args, Clone, Default)]
 pub struct MediaConfig {
@@ -56,8 +57,11 @@ impl MediaStore {
                 .with_context(|| format!("cannot create MEDIA_DIRECTORY {}", directory.display()))?;
             return Ok(Self(Arc::new(LocalFileSystem::new_with_prefix(directory)?.with_automatic_cleanup(true))));
         };
+        // The default limit of 30 s covers the whole response, and would cut off a large download to a phone.
+        let client_options = ClientOptions::new().with_timeout_disabled().with_read_timeout(S3_READ_TIMEOUT);
         // Without explicit credentials, object_store would query the instance metadata address.
         let mut builder = AmazonS3Builder::new()
+            .with_client_options(client_options)
             .with_bucket_name(bucket)
             .with_region(&config.s3_region)
             .with_access_key_id(config.s3_access_key_id.as_ref().context("S3_ACCESS_KEY_ID is not set")?)
