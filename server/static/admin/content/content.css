@@ -74,6 +74,10 @@
     background: var(--canvas);
     counter-increment: row;
 
+    .row-text {
+        flex-basis: 5rem;
+    }
+
     video {
         width: 100%;
         max-height: 20rem;
@@ -106,10 +110,6 @@
     height: 5rem;
     border-radius: 8px;
     object-fit: cover;
-
-    + .row-text {
-        min-width: max-content;
-    }
 }
 
 .upload-actions {
