@@ -5,6 +5,8 @@ import { SAMPLE_RATE } from "@/audio/sampleRate";
 import { PITCHED_LAYER_IDS } from "@/audio/soundscape/mix";
 import { formatKeyName } from "@/music/spelling";
 import { loadWebAudioBank } from "../../../scripts/render/renderWebAudio";
+import { crossfadeEnds } from "../../../scripts/sounds/dsp/loop";
+import { applyGain, measurePeak, type Signal } from "../../../scripts/sounds/dsp/signal";
 import vaultItems from "../data/vault.json";
 import { renderSegments, runFfmpeg } from "./audio";
 import { prepareMediaPath, withTemporaryDirectory } from "./files";
@@ -14,16 +16,9 @@ const LOOP_DURATION_SEC = 4;
 const CROSSFADE_SEC = 1;
 const PEAK_AMPLITUDE = 0.5;
 
-/** Crossfades the samples beyond the loop's end into its start at equal power, then normalizes the peak. */
-function createLoop(samples: Float32Array): Float32Array {
-    const frameCount = LOOP_DURATION_SEC * SAMPLE_RATE;
-    const loop = samples.slice(0, frameCount);
-    samples.subarray(frameCount).forEach((tailSample, index, tail) => {
-        const angle = ((index / tail.length) * Math.PI) / 2;
-        loop[index] = loop[index] * Math.sin(angle) + tailSample * Math.cos(angle);
-    });
-    const peak = loop.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0);
-    return loop.map((sample) => (sample * PEAK_AMPLITUDE) / peak);
+function createLoop(signal: Signal): Signal {
+    const loop = crossfadeEnds(signal, CROSSFADE_SEC * SAMPLE_RATE, 0);
+    return applyGain(loop, PEAK_AMPLITUDE / measurePeak(loop));
 }
 
 export async function writeSamplePacks(): Promise<void> {
