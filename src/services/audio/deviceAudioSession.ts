@@ -16,13 +16,18 @@ const COMMAND_EVENTS = [
     ["playbackNotificationDismissed", "stopCommand"],
 ] as const;
 
-/** iOS starts with every control enabled. Android starts with none, and rate-limits notification updates. */
+/**
+ * On iOS the controls are shared with expo-video, which enables all of them and removes the audio library's handlers.
+ * Android starts with none enabled, and rate-limits notification updates.
+ */
 async function configureControls(): Promise<void> {
-    await Promise.all(
-        Platform.OS === "ios"
-            ? UNSUPPORTED_CONTROLS.map((control) => PlaybackNotificationManager.enableControl(control, false))
-            : SUPPORTED_CONTROLS.map((control) => PlaybackNotificationManager.enableControl(control, true)),
-    );
+    // The calls are sequential, because iOS runs each on a concurrent queue without a lock.
+    for (const control of SUPPORTED_CONTROLS) {
+        await PlaybackNotificationManager.enableControl(control, true);
+    }
+    for (const control of Platform.OS === "ios" ? UNSUPPORTED_CONTROLS : []) {
+        await PlaybackNotificationManager.enableControl(control, false);
+    }
 }
 
 async function showLockScreen({ title, subtitle, artwork, isPlaying }: LockScreenState): Promise<void> {
@@ -37,6 +42,13 @@ async function showLockScreen({ title, subtitle, artwork, isPlaying }: LockScree
     });
     if (!wasShown) {
         await configureControls();
+    }
+}
+
+async function hideLockScreen(): Promise<void> {
+    // On iOS, hide() rejects before the first show().
+    if (await PlaybackNotificationManager.isActive()) {
+        await PlaybackNotificationManager.hide();
     }
 }
 
@@ -63,8 +75,7 @@ export function createDeviceAudioSession(): AudioSession {
             return AudioManager.setAudioSessionActivity(false);
         },
 
-        setLockScreen: (state) =>
-            enqueueLockScreenUpdate(() => (state ? showLockScreen(state) : PlaybackNotificationManager.hide())),
+        setLockScreen: (state) => enqueueLockScreenUpdate(() => (state ? showLockScreen(state) : hideLockScreen())),
 
         subscribe: (listener) =>
             combineDisposers([

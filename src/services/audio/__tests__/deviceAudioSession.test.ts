@@ -29,7 +29,11 @@ jest.mock("react-native-audio-api", () => ({
 
 const LOCK_SCREEN = { title: "Corona", subtitle: "Paused · D Dorian", artwork: 7, isPlaying: false };
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+    const { isActive, show } = PlaybackNotificationManager;
+    jest.clearAllMocks();
+    isActive.mockImplementation(async () => show.mock.calls.length > 0);
+});
 
 async function translateEvent(eventName, payload, mixesWithOtherApps = false) {
     const session = createDeviceAudioSession();
@@ -86,6 +90,19 @@ test("the lock screen gets the paused state in both platforms' terms, and a file
     expect(PlaybackNotificationManager.show.mock.lastCall).toMatchObject([
         { title: "Corona", state: "paused", speed: 0, artwork: { uri: "/assets/7.jpg" } },
     ]);
+});
+
+test("showing the lock screen registers Play and Pause, whose handlers the media player may have removed", async () => {
+    await createDeviceAudioSession().setLockScreen(LOCK_SCREEN);
+
+    expect(PlaybackNotificationManager.enableControl).toHaveBeenCalledWith("play", true);
+    expect(PlaybackNotificationManager.enableControl).toHaveBeenCalledWith("pause", true);
+});
+
+test("a lock screen that was never shown is not hidden, because iOS rejects that call", async () => {
+    await createDeviceAudioSession().setLockScreen(null);
+
+    expect(PlaybackNotificationManager.hide).not.toHaveBeenCalled();
 });
 
 test("hiding the lock screen waits for an update in progress, which would show it again", async () => {
