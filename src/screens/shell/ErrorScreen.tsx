@@ -1,18 +1,16 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { EmptyState } from "@/components/EmptyState";
+import { Screen } from "@/components/Screen";
+import { ScrollBody } from "@/components/ScrollBody";
+import { ErrorMessage } from "@/screens/shell/ErrorMessage";
 
-/** Replaces the navigator of a screen that threw while rendering. */
-export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
+/** Replaces one screen that threw while rendering. The navigators and any sound keep running. */
+export function ErrorScreen(props: ErrorBoundaryProps): ReactElement {
     return (
-        <View className="flex-1 bg-canvas">
-            <EmptyState
-                picture="pulse-outline"
-                title="Something went wrong"
-                message="This screen couldn't be shown. Your presets, takes and sessions are safe."
-                action={{ label: "Start over", onPress: retry }}
-            />
-        </View>
+        <Screen title="Slowlight">
+            <ScrollBody>
+                <ErrorMessage {...props} />
+            </ScrollBody>
+        </Screen>
     );
 }

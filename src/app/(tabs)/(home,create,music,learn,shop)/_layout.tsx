@@ -1,4 +1,3 @@
-export { ErrorScreen as ErrorBoundary } from "@/screens/shell/ErrorScreen";
 export { TabStackLayout as default } from "@/screens/shell/TabStackLayout";
 
 // A deep link opens above its tab's first screen.
