@@ -12,8 +12,8 @@ const TAPER_DB_PER_STEP = 0.28;
 /** Below this level the taper fades linearly, so that it reaches silence at 0 without a step. */
 const TAPER_KNEE_LEVEL = 10;
 
-/** The typical rise in loudness from tone 0 to 100. */
-const TONE_RANGE_DB = 6;
+/** The typical rise in loudness from tone 50 to 100. Below 50, the added bass offsets the lost treble. */
+const BRIGHT_TONE_GAIN_DB = 3;
 
 interface LayerLoudness {
     /** The loudness to which each recording is leveled. It sets the balance between layers. */
@@ -51,7 +51,8 @@ export function estimateLoudnessLufs(values: ControlValues): number {
         const gain = getLevelGain(values[layer]) * convertDecibelsToGain(soloLufs + densityOffset * densityRangeDb);
         return sum + gain ** 2;
     }, 0);
-    return 10 * Math.log10(power) + (values.tone / MAX_CONTROL_VALUE - 0.5) * TONE_RANGE_DB;
+    const brightness = Math.max(0, (2 * values.tone) / MAX_CONTROL_VALUE - 1);
+    return 10 * Math.log10(power) + brightness * BRIGHT_TONE_GAIN_DB;
 }
 
 /** Returns gainDb as a gain, reduced where the mix would exceed the maximum loudness. */

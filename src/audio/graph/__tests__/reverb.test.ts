@@ -1,8 +1,8 @@
-import { createTestBuffer } from "@test/audio/createTestBuffer";
 import { renderSource } from "@test/audio/renderSource";
 import { measureCorrelation, measureRmsDb, sliceSeconds } from "@test/audio/signalAnalysis";
 import { startKeepAlive } from "@/audio/graph/keepAlive";
 import { createReverb } from "@/audio/graph/reverb";
+import { synthesizeBuffer } from "@/audio/synthesizeBuffer";
 
 function renderImpulseResponse(decaySec) {
     function createSource(audio, output) {
@@ -10,7 +10,7 @@ function renderImpulseResponse(decaySec) {
         reverb.setDecay(decaySec, 0);
         startKeepAlive(audio.context, [reverb.input]);
         const impulse = audio.context.createBufferSource();
-        impulse.buffer = createTestBuffer(audio.context, 0.01, (time) => (time === 0 ? 1 : 0));
+        impulse.buffer = synthesizeBuffer(audio.context, 0.01, (time) => (time === 0 ? 1 : 0));
         impulse.connect(reverb.input);
         impulse.start(0.08);
         return { tick() {} };

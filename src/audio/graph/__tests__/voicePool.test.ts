@@ -1,7 +1,7 @@
-import { createTestBuffer } from "@test/audio/createTestBuffer";
 import { renderSource } from "@test/audio/renderSource";
 import { countClicks, measurePeak, measureToneDb, sliceSeconds } from "@test/audio/signalAnalysis";
 import { createVoicePool } from "@/audio/graph/voicePool";
+import { synthesizeBuffer } from "@/audio/synthesizeBuffer";
 
 const TONE_HZ = 400;
 const MAX_VOICE_COUNT = 2;
@@ -9,7 +9,7 @@ const MAX_VOICE_COUNT = 2;
 function createSource(audio, output) {
     const pool = createVoicePool(audio, output, MAX_VOICE_COUNT);
     // A cosine starts and ends at full scale, so it clicks unless it is faded.
-    const buffer = createTestBuffer(audio.context, 1, (time) => Math.cos(2 * Math.PI * TONE_HZ * time));
+    const buffer = synthesizeBuffer(audio.context, 1, (time) => Math.cos(2 * Math.PI * TONE_HZ * time));
     return {
         ...pool,
         play: (options) => pool.play({ buffer, startTime: 0.1, gain: 0.3, ...options }),

@@ -1,7 +1,7 @@
-import { createTestBuffer } from "@test/audio/createTestBuffer";
 import { renderSource } from "@test/audio/renderSource";
 import { measurePeak, sliceSeconds } from "@test/audio/signalAnalysis";
 import { createMasterChain } from "@/audio/soundscape/masterChain";
+import { synthesizeBuffer } from "@/audio/synthesizeBuffer";
 
 async function measureOutputPeak({ tone = 50, frequencyHz = 1000, amplitude = 0.1 }) {
     function createSource(audio, output) {
@@ -9,7 +9,7 @@ async function measureOutputPeak({ tone = 50, frequencyHz = 1000, amplitude = 0.
         master.setValues({ tone, width: 60 }, 0);
         master.fadeIn(0);
         const source = audio.context.createBufferSource();
-        source.buffer = createTestBuffer(
+        source.buffer = synthesizeBuffer(
             audio.context,
             1,
             (time) => amplitude * Math.sin(2 * Math.PI * frequencyHz * time),
