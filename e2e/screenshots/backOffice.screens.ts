@@ -1,8 +1,11 @@
 import type { Page } from "@playwright/test";
 import {
+    chooseFile,
     fillFields,
     openAdminPage,
     openWeeklyTimes,
+    publishMessage,
+    publishRelease,
     saveCoachingSettings,
     saveForm,
     signIn,
@@ -118,10 +121,15 @@ test("back office: calendar forms", async ({ page, productionServer, capturePage
 test("back office: bookings and applications", async ({ page, request, productionServer, capturePage }) => {
     await signIn(page, productionServer.editor);
     await saveCoachingSettings(page);
+    await openAdminPage(page, "/settings/app");
+    await fillFields(page, { "First project": "Slowlight" });
+    await saveForm(page, "Save changes");
+    await publishRelease(page, { title: "Treeline", trackTitle: "Ridge" });
+    await publishMessage(page, { topic: "releases", title: "Treeline is out", body: "Recorded above the forest." });
     const weekCount = 3;
     await openWeeklyTimes(page, { kind: "Session", weekdays: ["Mon", "Wed", "Sat"], startTimes: "14, 18", weekCount });
     await openWeeklyTimes(page, {
-        kind: "Free consultation",
+        kind: "Consultation",
         weekdays: ["Tue", "Thu"],
         startTimes: "16, 17, 17:30",
         weekCount,
@@ -157,4 +165,32 @@ test("back office: bookings and applications", async ({ page, request, productio
     }
     await followLink(page, "Tomas Lind");
     await capturePage("application");
+});
+
+test("back office: the sample catalog", async ({ page, capturePage }) => {
+    await signIn(page);
+    for (const section of ["releases", "messages", "vault", "videos", "products", "story"]) {
+        await openAdminPage(page, `/content/${section}`);
+        await capturePage(section);
+        await page.getByRole("listitem").first().click();
+        await expect(page.getByRole("link", { name: "Delete" })).toBeVisible();
+        await capturePage(`${section}-form`);
+    }
+    await followLink(page, "Delete");
+    await capturePage("deletion");
+});
+
+test("back office: a new release and its uploads", async ({ page, productionServer, capturePage }) => {
+    await signIn(page, productionServer.editor);
+    await openAdminPage(page, "/content/releases");
+    await capturePage("releases-empty");
+    await followLink(page, "New release");
+    await submitForm(page, "Save");
+    await capturePage("release-errors");
+
+    await page.route("**/admin/uploads/track*", () => undefined);
+    await chooseFile(page, "Cover", "sounds/field_wind_1.flac");
+    await chooseFile(page, "Tracks", "sounds/field_wind_1.flac");
+    await page.getByRole("button", { name: "Try again" }).scrollIntoViewIfNeeded();
+    await capturePage("release-uploads");
 });

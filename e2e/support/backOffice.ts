@@ -1,4 +1,6 @@
+import path from "node:path";
 import { expect, type Page } from "@playwright/test";
+import type { Message } from "@/api/generated";
 import { API_URL } from "./environment";
 
 export interface EditorAccount {
@@ -61,7 +63,7 @@ export async function saveCoachingSettings(page: Page): Promise<void> {
 /** Starts tomorrow. */
 export async function openWeeklyTimes(
     page: Page,
-    schedule: { kind: "Session" | "Free consultation"; weekdays: string[]; startTimes: string; weekCount: number },
+    schedule: { kind: "Session" | "Consultation"; weekdays: string[]; startTimes: string; weekCount: number },
 ): Promise<void> {
     await openAdminPage(page, "/calendar/weekly");
     await page.getByRole("radio", { name: schedule.kind }).check();
@@ -70,4 +72,31 @@ export async function openWeeklyTimes(
     }
     await fillFields(page, { "Start times": schedule.startTimes, "Number of weeks": String(schedule.weekCount) });
     await saveForm(page, "Open these times");
+}
+
+/** Publishes the item whose form is open. */
+async function publishItem(page: Page): Promise<void> {
+    await page.getByRole("radio", { name: "Published" }).check();
+    await saveForm(page, "Save");
+}
+
+export async function publishMessage(page: Page, message: Pick<Message, "topic" | "title" | "body">): Promise<void> {
+    await openAdminPage(page, "/content/messages/new");
+    await page.getByRole("radio", { name: message.topic }).check();
+    await fillFields(page, { Title: message.title, Message: message.body });
+    await publishItem(page);
+}
+
+/** assetPath is relative to the app's assets directory. */
+export async function chooseFile(page: Page, label: string, assetPath: string): Promise<void> {
+    await page.getByLabel(label, { exact: true }).setInputFiles(path.join(__dirname, "../../assets", assetPath));
+}
+
+export async function publishRelease(page: Page, release: { title: string; trackTitle: string }): Promise<void> {
+    await openAdminPage(page, "/content/releases/new");
+    await chooseFile(page, "Cover", "covers/treeline.jpg");
+    await chooseFile(page, "Tracks", "sounds/field_wind_1.flac");
+    await expect(page.getByRole("img", { name: "The uploaded picture" })).toBeVisible();
+    await fillFields(page, { Title: release.title, Year: "2026", "Track title": release.trackTitle });
+    await publishItem(page);
 }

@@ -6,7 +6,6 @@
 
     > header {
         display: flex;
-        flex-wrap: wrap;
         gap: 8px;
         align-items: center;
         justify-content: space-between;
@@ -14,12 +13,14 @@
     }
 
     h2 {
-        font-size: clamp(1rem, 4cqi, 1.1875rem);
+        font-size: clamp(0.875rem, 4.6cqi, 1.1875rem);
+        line-height: 1.25;
     }
 
     nav {
         display: flex;
-        gap: 4px;
+        flex: none;
+        gap: 2px;
     }
 }
 
@@ -182,7 +183,7 @@
         grid-template-columns: minmax(0, 1fr);
         gap: 4px;
         align-content: start;
-        min-height: 2rem;
+        min-height: calc(var(--target-size) + 9px);
         padding: 4px;
         border-top: 1px solid var(--border);
 

@@ -80,9 +80,10 @@
     position: relative;
     flex: none;
     max-width: 100%;
-    padding: 0 16px;
+    padding: 0 15px;
     border-radius: 999px;
     background: var(--raised);
+    font-size: 0.875rem;
 
     &:is([aria-current], :has(:checked)) {
         background: var(--text);

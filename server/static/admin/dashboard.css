@@ -1,8 +1,8 @@
 .page:has(.hero) {
     --artwork-height: clamp(11rem, 24dvh, 14rem);
     background:
-        linear-gradient(transparent 25%, var(--canvas) 92%) top / 100% var(--artwork-height) no-repeat,
-        url("ribbons.webp") center -3rem / max(100%, 44rem) var(--artwork-height) no-repeat;
+        linear-gradient(transparent 45%, var(--canvas) 92%) top / 100% var(--artwork-height) no-repeat,
+        url("ribbons.webp") center -1rem / max(100%, 44rem) var(--artwork-height) no-repeat;
 
     > .hero:first-child {
         padding-top: calc(var(--artwork-height) - 6rem);
@@ -36,9 +36,13 @@
 }
 
 .dashboard-columns {
-    display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(min(100%, 22.5rem), 1fr));
-    gap: 16px;
+    columns: 22.5rem 2;
+    column-gap: 16px;
+
+    > section {
+        margin-bottom: 16px;
+        break-inside: avoid;
+    }
 }
 
 .section-link {
@@ -58,7 +62,8 @@
     }
 
     .row {
-        padding-inline: 8px;
+        height: 100%;
+        padding: 10px 8px;
         border-radius: var(--control-radius);
     }
 }

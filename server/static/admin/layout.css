@@ -26,6 +26,8 @@
 
 .page-title {
     display: flex;
+    /* Takes the free space, so that the actions stretch only on a line of their own. */
+    flex-grow: 1000;
     gap: 14px;
     align-items: center;
 
@@ -73,6 +75,8 @@
     }
 
     @container page (width < 30rem) {
+        flex-grow: 1;
+
         .button {
             flex: 1 1 auto;
         }

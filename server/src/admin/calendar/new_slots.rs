@@ -19,7 +19,7 @@ use crate::{
     state::AppState,
 };
 
-const KIND_OPTIONS: [(&str, &str); 2] = [("session", "Session · 60 min"), ("consult", "Free consultation · 15 min")];
+const KIND_OPTIONS: [(&str, &str); 2] = [("session", "Session · 60 min"), ("consult", "Consultation · 15 min")];
 const WEEKDAY_OPTIONS: [(&str, &str); 7] =
     [("1", "Mon"), ("2", "Tue"), ("3", "Wed"), ("4", "Thu"), ("5", "Fri"), ("6", "Sat"), ("7", "Sun")];
 const SKIP_REASONS: &str = "in the past, on a day off, over two years away or overlapping another time";

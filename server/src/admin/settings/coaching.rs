@@ -30,11 +30,12 @@ impl CoachingSettingsPage {
             .available()
             .filter(|name| TIME_ZONE_AREAS.iter().any(|area| name.as_str().starts_with(area)))
             .filter_map(|name| name.as_str().parse::<TimeZone>().ok());
-        // The saved zone comes first, so it is the one kept of two that have the same label.
-        let zones = [self.shell.time_zone.clone()].into_iter().chain(city_zones);
+        // The selected zone comes first, so it is the one kept of two that have the same label.
+        let zones = self.form.get_value("time_zone").parse::<TimeZone>().into_iter().chain(city_zones);
         let mut options: Vec<_> = zones.map(|zone| (zone.to_string(), zone.format_label(self.shell.now))).collect();
         options.sort_by(|(_, left), (_, right)| left.cmp(right));
         options.dedup_by(|(_, left), (_, right)| left == right);
+        options.insert(0, (String::new(), "Choose your city".to_owned()));
         options
     }
 }
@@ -62,7 +63,8 @@ async fn load_form(state: &AppState) -> ApiResult<Form> {
     let settings = get_settings(&state.pool).await?;
     let price = settings.price_minor_units.map(|amount| settings.currency.format_amount(amount));
     Ok(Form::from_values([
-        ("time_zone", settings.time_zone.name()),
+        // Blank until the first save, so that the default of UTC is not kept by oversight.
+        ("time_zone", if settings.version == 0 { "" } else { settings.time_zone.name() }),
         ("notification_email", &settings.notification_email.unwrap_or_default()),
         ("price", &price.unwrap_or_default()),
         ("currency", settings.currency.code()),

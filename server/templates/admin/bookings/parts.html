@@ -25,14 +25,12 @@
                     <span class="caption">
                         {{ local_start.strftime("%a %H:%M") }} · {{ booking.kind.label() }}
                         {% if local_start.year() != shell.get_today().year() %} · {{ local_start.year() }}{% endif %}
+                        {% if let Some(payment) = booking.payment %}
+                        <span class="row-detail">· {{ payment.price() }} · {{ payment.reference }}</span>
+                        {% endif %}
                     </span>
                 </span>
-                {% if has_badges %}
-                    {% if let Some(payment) = booking.payment %}
-                    <span class="row-detail">{{ payment.price() }} · {{ payment.reference }}</span>
-                    {% endif %}
-                    {{ status_badge(booking) }}
-                {% endif %}
+                {% if has_badges %}{{ status_badge(booking) }}{% endif %}
             </span>
             {{ parts::icon("chevron-forward") }}
         </a>

@@ -13,7 +13,7 @@
         <button class="button danger" name="scope" value="single">Remove this time</button>
         {% if series.slot_ids.len() > 1 %}
         <button class="button danger" name="scope" value="series">
-            Remove {{ start.strftime("%H:%M") }} on this and later {{ start.strftime("%A") }}s
+            Remove it on later {{ start.strftime("%A") }}s too
         </button>
         {% endif %}
         <a class="button" href="{{ self::get_week_url(start.date()) }}">Go back</a>

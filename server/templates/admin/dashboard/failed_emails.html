@@ -4,7 +4,7 @@
     <h2>E-mail that didn’t go out</h2>
     <ul class="list">
         {% for email in failed_emails %}
-        <li class="row failed-email">
+        <li class="row">
             <span class="row-artwork danger">{{ parts::icon("mail") }}</span>
             <div class="row-body">
                 <div class="row-text">

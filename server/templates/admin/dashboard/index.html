@@ -32,16 +32,14 @@
         {{ booking_parts::list(upcoming_bookings, false) }}
         {% endif %}
     {% endcall %}
-    <div class="stack">
-        {{ dashboard::payment_section("Payments to confirm", "unpaid", unpaid_bookings, "warning", "card") }}
-        {{ dashboard::payment_section("Refunds to make", "refund-due", refundable_bookings, "danger", "arrow-undo") }}
-        {% call dashboard::section("New applications", "/admin/applications") %}
-            {% if new_applications.is_empty() %}
-            {{ dashboard::empty_row("compass", "Nothing to read", "Mentorship applications show up here.") }}
-            {% else %}
-            {{ application_parts::list(new_applications, false) }}
-            {% endif %}
-        {% endcall %}
-    </div>
+    {{ dashboard::payment_section("Payments to confirm", "unpaid", unpaid_bookings, "warning", "card") }}
+    {{ dashboard::payment_section("Refunds to make", "refund-due", refundable_bookings, "danger", "arrow-undo") }}
+    {% call dashboard::section("New applications", "/admin/applications") %}
+        {% if new_applications.is_empty() %}
+        {{ dashboard::empty_row("compass", "Nothing to read", "Mentorship applications show up here.") }}
+        {% else %}
+        {{ application_parts::list(new_applications, false) }}
+        {% endif %}
+    {% endcall %}
 </div>
 {% endblock %}

@@ -12,10 +12,11 @@
             <a class="row" href="{{ step.url }}">
                 {% if step.is_done %}
                 <span class="step-number success">{{ parts::icon("checkmark") }}<span class="visually-hidden">Done:</span></span>
+                <span class="row-text muted">{{ step.title }}</span>
                 {% else %}
                 <span class="step-number info">{{ loop.index }}</span>
-                {% endif %}
                 <span class="row-text"><strong>{{ step.title }}</strong><span class="caption">{{ step.description }}</span></span>
+                {% endif %}
                 {{ parts::icon("chevron-forward") }}
             </a>
         </li>

@@ -60,6 +60,23 @@ async fn saved_time_zone_is_selected_even_if_it_is_an_alias() {
 }
 
 #[tokio::test]
+async fn time_zone_is_not_preselected_before_the_first_save() {
+    let app = TestApp::spawn().await;
+    app.sign_in().await;
+
+    app.open_page("/admin/settings").await.assert_contains(r#"<option value="" selected>"#);
+}
+
+#[tokio::test]
+async fn refused_form_keeps_a_time_zone_that_is_not_a_city() {
+    let app = TestApp::spawn_back_office().await;
+
+    let page = submit_coaching_form(&app, &[("time_zone", "UTC"), ("price", "ninety")]).await;
+
+    page.assert_contains(r#"<option value="UTC" selected>"#);
+}
+
+#[tokio::test]
 async fn price_is_read_with_its_sign_and_a_decimal_comma() {
     let app = TestApp::spawn_back_office().await;
 
