@@ -65,15 +65,6 @@
     display: flex;
     flex-wrap: wrap;
     gap: 8px;
-
-    /* The padding leaves room for the focus ring, which overflow would clip. */
-    &.scrollable {
-        flex-wrap: nowrap;
-        margin: -4px -16px;
-        padding: 4px 16px;
-        overflow-x: auto;
-        scrollbar-width: none;
-    }
 }
 
 .chip {

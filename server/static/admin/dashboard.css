@@ -1,5 +1,5 @@
 .page:has(.hero) {
-    --artwork-height: clamp(11rem, 24dvh, 14rem);
+    --artwork-height: clamp(10rem, 17vw, 14rem);
     background:
         linear-gradient(transparent 45%, var(--canvas) 92%) top / 100% var(--artwork-height) no-repeat,
         url("ribbons.webp") center -1rem / max(100%, 44rem) var(--artwork-height) no-repeat;

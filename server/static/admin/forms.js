@@ -2,6 +2,7 @@
 // data-protect-input attribute from navigation, an ended session and a lost connection.
 
 const SESSION_CHECK_TIMEOUT_MS = 15_000;
+const BUSY_TIMEOUT_MS = 30_000;
 
 // A form that the server returned with an error holds values that are not saved.
 let hasUnsavedInput = document.querySelector("[data-protect-input] .notice.danger") !== null;
@@ -40,6 +41,8 @@ document.addEventListener("submit", (event) => {
         return;
     }
     form.ariaBusy = "true";
+    // No event reports that the editor stopped the navigation.
+    setTimeout(clearBusyForms, BUSY_TIMEOUT_MS);
     if (form.hasAttribute("data-protect-input") && form !== verifiedForm) {
         event.preventDefault();
         submitAfterSessionCheck(form, event.submitter);

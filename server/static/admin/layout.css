@@ -93,7 +93,7 @@
     gap: 8px;
     align-content: center;
     justify-items: center;
-    padding: 40px 20px;
+    padding: clamp(8px, 10dvh - 48px, 40px) 20px 40px;
     text-align: center;
 
     > p {
@@ -116,7 +116,7 @@
     padding-bottom: 20px;
 
     h1 {
-        font-size: 1.4375rem;
+        font-size: clamp(1.1875rem, 6cqi, 1.4375rem);
     }
 
     .actions {

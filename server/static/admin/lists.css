@@ -4,6 +4,19 @@
     gap: 12px;
     align-items: center;
     justify-content: space-between;
+
+    @container page (width < 30rem) {
+        .chips {
+            flex: 1 1 100%;
+            gap: 4px;
+        }
+
+        .chip {
+            flex: auto;
+            padding: 0 8px;
+            font-size: 0.8125rem;
+        }
+    }
 }
 
 .list {

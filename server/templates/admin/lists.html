@@ -4,7 +4,7 @@
 {# `options` holds (filter, label) pairs. An empty `search_label` leaves the search field out. #}
 {% macro toolbar(listing, options, search_label = "") %}
 <div class="toolbar">
-    <nav class="chips scrollable" aria-label="Filters">
+    <nav class="chips" aria-label="Filters">
         {% for (filter_value, filter_label) in options %}
         <a class="chip" href="{{ listing.query.get_url(filter_value, 1) }}"
             {%- if listing.query.has_filter(filter_value) %} aria-current="true"{% endif %}>{{ filter_label }}</a>

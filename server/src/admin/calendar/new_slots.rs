@@ -92,10 +92,10 @@ fn parse_schedule(form: &mut Form) -> ApiResult<WeeklySlots> {
     let first_date = form.parse_with("first_date", parse_date);
     let week_count =
         form.parse_with("week_count", |text| text.parse().map_err(|_| InvalidValue::new("Enter a number like 8.")));
-    let weekday_numbers = form.get_values("weekdays").into_iter().filter_map(|value| value.parse().ok());
+    let weekdays = parse_weekdays(&form.get_values("weekdays"));
     Ok(WeeklySlots {
         kind,
-        weekdays: weekday_numbers.filter_map(|number| Weekday::from_monday_one_offset(number).ok()).collect(),
+        weekdays: form.parse_with("weekdays", |_| weekdays)?,
         start_times: start_times?,
         first_date: first_date?,
         week_count: week_count?,
@@ -140,4 +140,11 @@ fn parse_kind(text: &str) -> Result<SlotKind, InvalidValue> {
         "session" => Ok(SlotKind::Session),
         _ => Err(InvalidValue::new("Choose one.")),
     }
+}
+
+/// `numbers` count from Monday as 1.
+fn parse_weekdays(numbers: &[&str]) -> Result<Vec<Weekday>, InvalidValue> {
+    let weekdays: Option<Vec<_>> =
+        numbers.iter().map(|number| Weekday::from_monday_one_offset(number.parse().ok()?).ok()).collect();
+    weekdays.filter(|weekdays| !weekdays.is_empty()).ok_or_else(|| InvalidValue::new("Choose at least one day."))
 }

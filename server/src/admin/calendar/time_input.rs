@@ -34,6 +34,9 @@ pub fn parse_start_times(text: &str, slot_minutes: u16) -> Result<Vec<Time>, Inv
             None => starts.push(parse_start_minutes(item)?),
         }
     }
+    if starts.is_empty() {
+        return Err(create_format_error(""));
+    }
     starts.sort_unstable();
     starts.dedup();
     Ok(starts.into_iter().map(convert_to_time).collect())

@@ -41,7 +41,7 @@ impl Shell {
     }
 
     pub fn describe_time_zone(&self) -> String {
-        format!("Times are in {}", self.time_zone.format_label(self.now))
+        format!("Time zone: {}", self.time_zone.format_label(self.now))
     }
 }
 

@@ -9,21 +9,30 @@
     <a class="button primary" href="/admin/calendar/weekly">{{ parts::icon("repeat") }}Weekly times</a>
 {% endcall %}
 
-{% for (kind, reason) in unavailable_offers %}
-    {% call parts::notice("warning", "eye-off") %}
-        Nobody can book a {{ kind.label()|lower }} until you add
+{% if !unavailable_offers.is_empty() %}
+{% call parts::notice("warning", "eye-off") %}
+    {% for (kind, reason) in unavailable_offers %}
+        Nobody can book a {{ kind.label()|lower }} without
         {% match reason %}
-        {% when UnavailableReason::MeetingLinkMissing %}its meeting link
-        {% when UnavailableReason::PriceMissing %}its price
-        {% when UnavailableReason::PaymentInstructionsMissing %}payment instructions
+        {% when UnavailableReason::MeetingLinkMissing %}its meeting link.
+        {% when UnavailableReason::PriceMissing %}a price.
+        {% when UnavailableReason::PaymentInstructionsMissing %}payment instructions.
         {% endmatch %}
-        in <a href="/admin/settings">Settings</a>.
-    {% endcall %}
-{% endfor %}
+    {% endfor %}
+    <a href="/admin/settings">Open Settings</a>
+{% endcall %}
+{% endif %}
 
 <section class="calendar">
     <header>
-        <h2>{{ dates[0].strftime("%-d %b") }} – {{ dates[6].strftime("%-d %b") }} <span class="muted">{{ dates[6].year() }}</span></h2>
+        <h2>
+            {% if dates[0].month() == dates[6].month() %}
+            {{ dates[0].strftime("%B") }}
+            {% else %}
+            {{ dates[0].strftime("%b") }} – {{ dates[6].strftime("%b") }}
+            {% endif %}
+            <span class="muted">{{ dates[6].year() }}</span>
+        </h2>
         <nav aria-label="Weeks">
             <a class="icon-button" href="?date={{ previous_week_date }}" aria-label="Previous week">{{ parts::icon("chevron-back") }}</a>
             <a class="chip" href="/admin/calendar">Today</a>
