@@ -36,7 +36,7 @@ export function ArtworkCard({ subject, title, subtitle, className, children }: A
                 className="absolute inset-0"
             />
             <LinearGradient
-                colors={[applyOpacity(shadeColor, 0.25), applyOpacity(shadeColor, 0.85)]}
+                colors={[applyOpacity(shadeColor, 0.35), applyOpacity(shadeColor, 0.85)]}
                 className="absolute inset-0"
             />
             <Text variant="label" className="text-foreground">

@@ -4,6 +4,7 @@ import type { IconName } from "@/components/Icon";
 import { RibbonPicture } from "@/components/RibbonPicture";
 import { ScrollBody } from "@/components/ScrollBody";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useLayout } from "@/hooks/useLayout";
 import { mergeClasses } from "@/utils/mergeClasses";
 
@@ -17,6 +18,7 @@ interface ResultBodyProps {
 /** What follows a form: an announcement, then a summary and what to do next. */
 export function ResultBody({ icon, title, message, children }: ResultBodyProps): ReactElement {
     const { isPhoneLandscape } = useLayout();
+    useAnnouncement(`${title}. ${message}`);
 
     return (
         <ScrollBody className={isPhoneLandscape ? "flex-row items-center gap-6" : "max-w-[480px] justify-center gap-6"}>

@@ -2,7 +2,7 @@ import { type AxiosError, type AxiosResponse, isAxiosError } from "axios";
 import { configureApiClient } from "@/api/client";
 import { classifyFailure, type Failure, OFFLINE_FAILURE, UNREACHABLE_FAILURE } from "@/api/failure";
 import type { ErrorBody } from "@/api/generated";
-import { isOnline$ } from "@/systems/connection/connection";
+import { isInForeground$, isOnline$ } from "@/systems/connection/connection";
 import { getDeviceId } from "@/systems/connection/deviceId";
 import { recordServerDate } from "@/systems/connection/serverClock";
 
@@ -15,7 +15,8 @@ configureApiClient(getDeviceId);
 export async function sendRequest<Data>(
     callOperation: () => Promise<AxiosResponse<Data> | AxiosError<ErrorBody>>,
 ): Promise<RequestResult<NonNullable<Data>>> {
-    if (!isOnline$.peek()) {
+    // In the background no network events arrive, so isOnline$ may be stale.
+    if (!isOnline$.peek() && isInForeground$.peek()) {
         return { data: undefined, failure: OFFLINE_FAILURE };
     }
     const response = await callOperation();

@@ -3,7 +3,7 @@ import MiniSearch from "minisearch";
 import { formatTimeZoneCity } from "@/systems/time/formatTime";
 import { isTimeZoneSupported } from "@/systems/time/zonedTime";
 
-export interface TimeZoneMatch {
+interface TimeZoneMatch {
     timeZone: string;
     description: string;
 }

@@ -17,7 +17,7 @@ interface CalendarDayProps {
 }
 
 export function CalendarDay({ date, label, isOpen, isSelected, isToday, onSelect }: CalendarDayProps): ReactElement {
-    const { isTablet } = useLayout();
+    const { isTablet, isShort } = useLayout();
 
     return (
         <Touchable
@@ -25,13 +25,14 @@ export function CalendarDay({ date, label, isOpen, isSelected, isToday, onSelect
             label={label}
             aria-checked={isSelected}
             disabled={!isOpen}
-            className={mergeClasses("items-center justify-center px-px", isTablet && "min-h-16")}
+            className={mergeClasses("items-center justify-center", isTablet && "min-h-16")}
             onPress={() => onSelect(date)}
         >
             <View
                 className={mergeClasses(
-                    "aspect-square w-full items-center justify-center overflow-hidden rounded-full",
-                    isTablet ? "max-w-[52px]" : "max-w-10",
+                    "size-10 items-center justify-center overflow-hidden rounded-full",
+                    isShort && "size-9",
+                    isTablet && "size-12",
                     isOpen && "bg-control",
                     isSelected && "bg-button",
                 )}

@@ -74,8 +74,8 @@ export function TimeStep({ availability, sessionToMove }: TimeStepProps): ReactE
         <SplitBody
             intro={
                 <>
-                    {isTablet && <BookingArtwork topic={sessionToMove ? "reschedule" : kind} />}
                     {isPhoneLandscape ? calendar : heading}
+                    {isTablet && <BookingArtwork topic={sessionToMove ? "reschedule" : kind} />}
                 </>
             }
             footer={<TimeStepFooter availability={availability} slot={heldSlot} sessionToMove={sessionToMove} />}

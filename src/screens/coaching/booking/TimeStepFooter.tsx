@@ -1,3 +1,4 @@
+import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import type { Slot } from "@/api/generated";
 import { Button } from "@/components/Button";
@@ -7,6 +8,7 @@ import { HeldSlotAction } from "@/screens/coaching/booking/HeldSlotAction";
 import { useServerTime } from "@/screens/coaching/useServerTime";
 import { type Availability, isInsideChangeWindow } from "@/systems/coaching/booking/availability";
 import { bookingFlow$ } from "@/systems/coaching/booking/bookingFlow";
+import { holdRemainingSeconds$ } from "@/systems/coaching/booking/hold";
 import { submitReschedule } from "@/systems/coaching/booking/submitBooking";
 import type { Session } from "@/systems/coaching/sessions/session";
 import { goBack } from "@/utils/navigation";
@@ -19,6 +21,7 @@ interface TimeStepFooterProps {
 
 export function TimeStepFooter({ availability, slot, sessionToMove }: TimeStepFooterProps): ReactElement {
     const nowMs = useServerTime();
+    const isHoldActive = useValue(() => holdRemainingSeconds$.get() > 0);
     const label = sessionToMove ? "Move to this time" : "Continue";
 
     const acceptSlot = (slotId: string): void => {
@@ -32,7 +35,7 @@ export function TimeStepFooter({ availability, slot, sessionToMove }: TimeStepFo
     return (
         <>
             <BookingNotice />
-            {slot && isInsideChangeWindow(slot, availability, nowMs) && (
+            {slot && isHoldActive && isInsideChangeWindow(slot, availability, nowMs) && (
                 <Notice
                     tone="warning"
                     message={`Starts within ${availability.changeWindowHours} hours, so it can’t be moved or cancelled.`}

@@ -1,6 +1,7 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { FieldError } from "@/components/FieldError";
 import { OptionList } from "@/components/OptionList";
 import type { Option } from "@/components/option";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -29,11 +30,7 @@ export function LevelField({ errorMessage }: { errorMessage?: string }): ReactEl
                 value={level}
                 onChange={(selectedLevel) => applicationDraft$.level.set(selectedLevel)}
             />
-            {errorMessage ? (
-                <Text role="alert" variant="caption" className="text-danger">
-                    {errorMessage}
-                </Text>
-            ) : null}
+            <FieldError message={errorMessage} />
         </View>
     );
 }

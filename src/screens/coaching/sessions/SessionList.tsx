@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
-import { Grid } from "@/components/Grid";
 import { useLayout } from "@/hooks/useLayout";
 import { CoachingCard } from "@/screens/coaching/CoachingCard";
 import { SessionCard } from "@/screens/coaching/sessions/SessionCard";
 import { useServerTime } from "@/screens/coaching/useServerTime";
 import { groupSessions, type Session, type SessionPeriod } from "@/systems/coaching/sessions/session";
+import { mergeClasses } from "@/utils/mergeClasses";
 import { openRoute } from "@/utils/navigation";
 
 const EMPTY_STATES = {
@@ -35,12 +36,20 @@ export function SessionList({ sessions, period }: { sessions: Session[]; period:
         );
     }
 
+    const hasSidePane = isLandscape && !hasLargeText;
+
     return (
-        <Grid columnCount={isLandscape && !hasLargeText ? 2 : 1}>
-            {listedSessions.map((session) => (
-                <SessionCard key={session.id} session={session} nowMs={nowMs} />
-            ))}
-            {(isLandscape || isTablet) && <CoachingCard className={isTablet ? "min-h-80 grow" : undefined} />}
-        </Grid>
+        <View className={mergeClasses("grow gap-3", hasSidePane && "flex-row")}>
+            <View className={mergeClasses("gap-3", hasSidePane && "w-[55%]")}>
+                {listedSessions.map((session) => (
+                    <SessionCard key={session.id} session={session} nowMs={nowMs} />
+                ))}
+            </View>
+            {(hasSidePane || isTablet) && (
+                <CoachingCard
+                    className={mergeClasses(hasSidePane ? "flex-1" : "grow", isTablet ? "max-h-[720px]" : "max-h-56")}
+                />
+            )}
+        </View>
     );
 }

@@ -2,11 +2,13 @@ import { createErrorResponse, withholdResponse } from "@test/fakes/fakeHttpServe
 import { fakeServices } from "@test/fakes/fakeServices";
 import { validate as isUuid } from "uuid";
 import { checkHealth, listBookings } from "@/api/generated";
+import { isInForeground$ } from "@/systems/connection/connection";
 import { getDeviceId } from "@/systems/connection/deviceId";
 import { sendRequest } from "@/systems/connection/request";
 import { getServerTimeMs } from "@/systems/connection/serverClock";
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse("2027-01-09T12:00:00Z") }));
+afterEach(() => isInForeground$.set(true));
 
 async function getFailure(handleRequest) {
     fakeServices.server.setHandler("GET /health", handleRequest);
@@ -18,6 +20,13 @@ test("a request fails as offline without being sent", async () => {
 
     expect(await getFailure(() => ({}))).toMatchObject({ kind: "offline" });
     expect(fakeServices.server.getRequests()).toEqual([]);
+});
+
+test("a background request is sent although the app was last offline", async () => {
+    fakeServices.network.setOnline(false);
+    isInForeground$.set(false);
+
+    expect(await getFailure(() => ({}))).toBeUndefined();
 });
 
 test("a request times out after 15 s", async () => {
