@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Icon, type IconName } from "@/components/Icon";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { applyOpacity, COLORS } from "@/theme/colors";
 import type { Action } from "@/utils/action";
 
@@ -23,6 +24,8 @@ interface NoticeProps {
 
 export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactElement {
     const { color } = TONES[tone];
+    const isUrgent = tone === "warning" || tone === "danger";
+    useAnnouncement(isUrgent ? [title, message].filter(Boolean).join(". ") : undefined);
 
     return (
         <View

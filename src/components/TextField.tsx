@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
+import { FieldError } from "@/components/FieldError";
 import { Text } from "@/components/Text";
 import { COLORS } from "@/theme/colors";
 import { mergeClasses } from "@/utils/mergeClasses";
@@ -38,11 +39,7 @@ export function TextField({ label, hint, errorMessage, className, ...props }: Te
                 )}
                 {...props}
             />
-            {errorMessage ? (
-                <Text role="alert" variant="caption" className="text-danger">
-                    {errorMessage}
-                </Text>
-            ) : null}
+            <FieldError message={errorMessage} />
         </View>
     );
 }
