@@ -1,6 +1,7 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
+import { FieldError } from "@/components/FieldError";
 import { Text } from "@/components/Text";
 import { FREQUENCY } from "@/music/frequency";
 import { SoundButton } from "@/screens/toolkit/SoundButton";
@@ -32,13 +33,7 @@ export function FrequencyField(): ReactElement {
                 </View>
                 <SoundButton soundId="tone" size="large" />
             </View>
-            {errorMessage ? (
-                <Text
-                    role="alert"
-                    variant="caption"
-                    className="-mt-1.5 text-danger"
-                >{`${errorMessage} Keeping ${frequencyHz} Hz.`}</Text>
-            ) : null}
+            <FieldError message={errorMessage && `${errorMessage} Keeping ${frequencyHz} Hz.`} className="-mt-1.5" />
         </>
     );
 }

@@ -1,6 +1,7 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
+import { FieldError } from "@/components/FieldError";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { useLayout } from "@/hooks/useLayout";
@@ -57,11 +58,10 @@ export function BpmStepper(): ReactElement {
                 disabled={bpm >= TEMPO.maximum}
                 onPress={() => stepBpm(1)}
             />
-            {errorMessage ? (
-                <Text role="alert" variant="caption" className="w-full py-1 text-center text-danger">
-                    {`${errorMessage}\nKeeping ${bpm} BPM.`}
-                </Text>
-            ) : null}
+            <FieldError
+                message={errorMessage && `${errorMessage}\nKeeping ${bpm} BPM.`}
+                className="w-full py-1 text-center"
+            />
         </View>
     );
 }
