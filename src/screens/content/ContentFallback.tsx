@@ -1,5 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import type { ComponentProps, ReactElement } from "react";
+import { View } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 import { useCollection } from "@/screens/content/useCollection";
 import { isOnline$ } from "@/systems/connection/connection";
@@ -23,7 +24,12 @@ export function ContentFallback({ collectionName, skeleton, empty }: ContentFall
     const failure = useValue(syncState$.failure);
 
     if (isSyncing) {
-        return skeleton;
+        // Clipped to the space that remains, so that there is nothing to scroll.
+        return (
+            <View className="min-h-40 grow overflow-hidden">
+                <View className="absolute inset-x-0 top-0">{skeleton}</View>
+            </View>
+        );
     }
     if (isLoaded) {
         return <EmptyState {...empty} />;

@@ -1,5 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Image as ServerImage } from "@/api/generated";
@@ -7,10 +8,11 @@ import { Icon, type IconName } from "@/components/Icon";
 import { isOnline$ } from "@/systems/connection/connection";
 import { getImageUri } from "@/systems/content/imageCache";
 import { resolveMediaUrl } from "@/systems/content/mediaUrl";
-import { applyOpacity, COLORS } from "@/theme/colors";
+import { applyOpacity, COLORS, LAYER_COLORS } from "@/theme/colors";
 import { mergeClasses } from "@/utils/mergeClasses";
 
 const FADE_DURATION_MS = 150;
+const MISSING_IMAGE_COLORS = [applyOpacity(LAYER_COLORS.sub, 0.45), applyOpacity(LAYER_COLORS.glow, 0.22)] as const;
 
 interface ContentImageProps {
     image: ServerImage | null | undefined;
@@ -41,9 +43,17 @@ export function ContentImage({ image, placeholderIcon, isLarge, className }: Con
         <View
             aria-hidden
             className={mergeClasses("items-center justify-center overflow-hidden rounded-control", className)}
-            style={{ backgroundColor: image ? applyOpacity(image.accentColor, 0.3) : COLORS.control }}
+            style={{ backgroundColor: image ? applyOpacity(image.accentColor, 0.3) : COLORS.raised }}
         >
-            {placeholderIcon && <Icon name={placeholderIcon} size={24} color={COLORS.muted} />}
+            {!image && (
+                <LinearGradient
+                    colors={MISSING_IMAGE_COLORS}
+                    start={{ x: 0, y: 1 }}
+                    end={{ x: 1, y: 0 }}
+                    className="absolute inset-0"
+                />
+            )}
+            {placeholderIcon && <Icon name={placeholderIcon} size={24} />}
             {renderLayer(cachedUri)}
             {renderLayer(largeUri)}
         </View>

@@ -15,7 +15,7 @@ export function ReleaseButtons({ release }: { release: Release }): ReactElement 
                 <Button
                     variant="light"
                     label={isActive ? "Pause" : "Preview all"}
-                    className="min-w-[45%] grow px-2"
+                    className="min-w-32 grow px-2"
                     {...buttonProps}
                 />
             )}
@@ -24,7 +24,7 @@ export function ReleaseButtons({ release }: { release: Release }): ReactElement 
                     variant="secondary"
                     icon="infinite"
                     label="Play endlessly"
-                    className="min-w-[45%] grow px-2"
+                    className="min-w-32 grow px-2"
                     onPress={() => playPresetLink(presetLink)}
                 />
             ) : null}

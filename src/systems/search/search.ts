@@ -1,7 +1,7 @@
 import { ObservableHint, type OpaqueObject, observable } from "@legendapp/state";
 import { z } from "zod";
 import { type Content, content$ } from "@/systems/content/content";
-import { createContentDocuments } from "@/systems/search/searchDocuments";
+import { createSearchDocuments, FEATURE_DOCUMENTS } from "@/systems/search/searchDocuments";
 import { createSearchIndex, type SearchIndex } from "@/systems/search/searchIndex";
 import { createPersistedState } from "@/systems/storage/persistedState";
 
@@ -21,17 +21,16 @@ export const recentSearches$ = createPersistedState<string[]>({
     initialValue: [],
 });
 
-/** Builds a new index if content has changed. The previous index answers until the new one is complete. */
+/** Builds a new index if content has changed. Meanwhile the previous one answers, or one of the features alone. */
 export async function indexContent(content: Content): Promise<void> {
     const previous = indexedContent$.peek();
     if (previous?.content === content) {
         return;
     }
     if (!previous) {
-        indexedContent$.set(ObservableHint.opaque({ index: createSearchIndex() }));
+        indexedContent$.set(ObservableHint.opaque({ index: await createSearchIndex(FEATURE_DOCUMENTS) }));
     }
-    const index = createSearchIndex();
-    await index.addDocuments(createContentDocuments(content));
+    const index = await createSearchIndex(createSearchDocuments(content));
     if (content === content$.peek()) {
         indexedContent$.set(ObservableHint.opaque({ index, content }));
     }

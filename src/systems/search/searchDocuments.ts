@@ -19,7 +19,7 @@ export const FEATURE_DOCUMENTS: SearchDocument[] = (Object.keys(FEATURES) as Fea
     featureId,
 }));
 
-export function createContentDocuments({ settings, releases, storyEntries, products }: Content): SearchDocument[] {
+export function createSearchDocuments({ settings, releases, storyEntries, products }: Content): SearchDocument[] {
     const releaseDocuments = releases?.items.map<SearchDocument>((release) => ({
         ...linkToRelease(release, settings),
         id: release.id,
@@ -40,5 +40,7 @@ export function createContentDocuments({ settings, releases, storyEntries, produ
         keywords: ["plugins", `${product.category}s`, ...product.formats].join(" "),
         body: product.description,
     }));
-    return [releaseDocuments, storyDocuments, productDocuments].flatMap((documents) => documents ?? []);
+    return [FEATURE_DOCUMENTS, releaseDocuments, storyDocuments, productDocuments].flatMap(
+        (documents) => documents ?? [],
+    );
 }

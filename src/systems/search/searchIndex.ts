@@ -1,5 +1,5 @@
 import MiniSearch, { type Query } from "minisearch";
-import { FEATURE_DOCUMENTS, SEARCH_GROUPS, type SearchDocument } from "@/systems/search/searchDocuments";
+import { SEARCH_GROUPS, type SearchDocument } from "@/systems/search/searchDocuments";
 
 const HEADLINE_FIELDS = ["title", "subtitle", "keywords"];
 const ALL_FIELDS = [...HEADLINE_FIELDS, "body"];
@@ -8,12 +8,13 @@ const FIELD_BOOSTS = { title: 8, subtitle: 3, keywords: 3 };
 const MIN_SELECTIVE_TERM_LENGTH = 4;
 const DOCUMENTS_PER_TASK = 5;
 
+// Nearly every text has these, so they cost the most to match and tell no two results apart.
+const STOP_WORDS = new Set("a an and as at by for from i in is it of on that the this to was with".split(" "));
+
 // These letters have no Unicode decomposition into a base letter and an accent.
 const BASE_LETTERS: Record<string, string> = { ø: "o", æ: "ae", œ: "oe", ß: "ss", ł: "l", đ: "d", ð: "d", þ: "th" };
 
 export interface SearchIndex {
-    /** Indexes a few documents per task, so that typing stays responsive. */
-    addDocuments: (documents: SearchDocument[]) => Promise<void>;
     /** Returns matches in the order of SEARCH_GROUPS, and within a group the best first. */
     findDocuments: (query: string) => SearchDocument[];
 }
@@ -28,9 +29,19 @@ function splitIntoTerms(text: string): string[] {
         .filter((term) => term !== "");
 }
 
+/** Drops stop words and single letters. If nothing else remains, the first is kept as the start of a title. */
+function getQueryTerms(query: string): string[] {
+    const terms = splitIntoTerms(query);
+    const selectiveTerms = terms.filter((term) => term.length > 1 && !STOP_WORDS.has(term));
+    return selectiveTerms.length > 0 ? selectiveTerms : terms.slice(0, 1);
+}
+
 function createPrefixQuery(term: string): Query {
     if (term.length >= MIN_SELECTIVE_TERM_LENGTH) {
         return { queries: [term], prefix: true };
+    }
+    if (term.length === 1) {
+        return { queries: [term], prefix: true, fields: ["title"] };
     }
     return {
         combineWith: "OR",
@@ -53,32 +64,48 @@ function createTypoQuery(term: string): Query {
     return { combineWith: "OR", prefix: true, queries: [{ queries: [term], fuzzy: 1 }, ...swappedTerms] };
 }
 
-/** The built-in features can be found at once. */
-export function createSearchIndex(): SearchIndex {
-    const documentsById = new Map(FEATURE_DOCUMENTS.map((document) => [document.id, document]));
+/**
+ * Returns a function that lists the ids which match every term, best first. A keystroke changes one term, so the
+ * scores of the previous query's terms are kept.
+ */
+function createMatcher(miniSearch: MiniSearch, createQuery: (term: string) => Query): (terms: string[]) => string[] {
+    let scoresByTerm = new Map<string, Map<string, number>>();
+
+    const getScores = (term: string): Map<string, number> =>
+        scoresByTerm.get(term) ?? new Map(miniSearch.search(createQuery(term)).map(({ id, score }) => [id, score]));
+
+    return (terms) => {
+        scoresByTerm = new Map(terms.map((term) => [term, getScores(term)]));
+        const termScores = [...scoresByTerm.values()];
+        return [...(termScores[0]?.keys() ?? [])]
+            .filter((id) => termScores.every((scores) => scores.has(id)))
+            .map((id) => ({ id, score: termScores.reduce((sum, scores) => sum + (scores.get(id) ?? 0), 0) }))
+            .sort((first, second) => second.score - first.score)
+            .map(({ id }) => id);
+    };
+}
+
+/** Indexes a few documents per task, so that typing stays responsive meanwhile. */
+export async function createSearchIndex(documents: SearchDocument[]): Promise<SearchIndex> {
     const miniSearch = new MiniSearch<SearchDocument>({
         fields: ALL_FIELDS,
         tokenize: splitIntoTerms,
-        processTerm: (term) => term,
+        processTerm: (term, fieldName) => (fieldName === "body" && STOP_WORDS.has(term) ? null : term),
         searchOptions: { boost: FIELD_BOOSTS },
     });
-    miniSearch.addAll(FEATURE_DOCUMENTS);
-
-    const matchAll = (queries: Query[]): SearchDocument[] =>
-        miniSearch.search({ combineWith: "AND", queries }).flatMap(({ id }) => documentsById.get(id) ?? []);
+    await miniSearch.addAllAsync(documents, { chunkSize: DOCUMENTS_PER_TASK });
+    const documentsById = new Map(documents.map((document) => [document.id, document]));
+    const matchPrefixes = createMatcher(miniSearch, createPrefixQuery);
+    const matchTypos = createMatcher(miniSearch, createTypoQuery);
 
     return {
-        addDocuments: (documents) => {
-            for (const document of documents) {
-                documentsById.set(document.id, document);
-            }
-            return miniSearch.addAllAsync(documents, { chunkSize: DOCUMENTS_PER_TASK });
-        },
         findDocuments: (query) => {
-            const terms = splitIntoTerms(query);
+            const terms = getQueryTerms(query);
             // Typos are tried last, so that "delay" does not also list every text with "decay".
-            const prefixMatches = matchAll(terms.map(createPrefixQuery));
-            const matches = prefixMatches.length > 0 ? prefixMatches : matchAll(terms.map(createTypoQuery));
+            const prefixIds = matchPrefixes(terms);
+            const matches = (prefixIds.length > 0 ? prefixIds : matchTypos(terms)).flatMap(
+                (id) => documentsById.get(id) ?? [],
+            );
             return SEARCH_GROUPS.flatMap((group) => matches.filter((document) => document.group === group));
         },
     };

@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createMessage, createRelease, createVideo } from "@test/content/contentFixtures";
-import { launchContentSystem, syncAllContent } from "@test/content/launchContentSystem";
+import { launchContentSystem, stopContentSystem, syncAllContent } from "@test/content/launchContentSystem";
 import { serveContent } from "@test/content/serveContent";
 import { dropConnection } from "@test/fakes/fakeHttpServer";
 import { fakeServices } from "@test/fakes/fakeServices";
 import { content$ } from "@/systems/content/content";
 import { syncState$ } from "@/systems/content/contentSync";
-import { getImageUri } from "@/systems/content/imageCache";
+import { getImageUri, syncImages } from "@/systems/content/imageCache";
 
 const RELEASES_PATH = "collections/releases.json";
 const release = createRelease();
@@ -89,6 +89,14 @@ test("the cover of a removed release is deleted", async () => {
     await syncAllContent();
 
     expect(fakeServices.contentFiles.listPaths("images")).toEqual([]);
+});
+
+test("covers are kept while their collection is not in memory", async () => {
+    stopContentSystem();
+
+    await syncImages();
+
+    expect(fakeServices.contentFiles.listPaths("images")).toHaveLength(1);
 });
 
 test("the cache holds the newest 500 messages", async () => {

@@ -1,7 +1,7 @@
 import { createProduct, createRelease, createStoryEntry, createTracks } from "@test/content/contentFixtures";
 import { addRecentSearch, recentSearches$ } from "@/systems/search/search";
-import { createContentDocuments } from "@/systems/search/searchDocuments";
-import { createSearchIndex } from "@/systems/search/searchIndex";
+import { createSearchDocuments } from "@/systems/search/searchDocuments";
+import { createSearchIndex, type SearchIndex } from "@/systems/search/searchIndex";
 
 const releases = [
     createRelease({
@@ -14,21 +14,21 @@ const releases = [
     createRelease({ title: "Night Ferry", tracks: [] }),
 ];
 const storyEntries = [createStoryEntry({ title: "The ship’s engine", body: "A delay at the harbour." })];
-const index = createSearchIndex();
+let index: SearchIndex;
 
 function findTitles(query: string) {
     return index.findDocuments(query).map(({ title }) => title);
 }
 
-beforeAll(() =>
-    index.addDocuments(
-        createContentDocuments({
+beforeAll(async () => {
+    index = await createSearchIndex(
+        createSearchDocuments({
             releases: { revision: "1", items: releases },
             storyEntries: { revision: "1", items: storyEntries },
             products: { revision: "1", items: [createProduct()] },
         }),
-    ),
-);
+    );
+});
 
 test.each([
     ["case", "PERIHELION", "Perihelion"],
@@ -36,6 +36,7 @@ test.each([
     ["accents in the query", "périhélion", "Perihelion"],
     ["a letter without a decomposition", "sol", "Sølv"],
     ["an apostrophe", "ship's", "The ship’s engine"],
+    ["common words", "the delay of a harbour", "The ship’s engine"],
     ["surrounding spaces and punctuation", "  night, ferry! ", "Night Ferry"],
 ])("search ignores %s", (_difference, query, expectedTitle) => {
     expect(findTitles(query)).toEqual([expectedTitle]);
