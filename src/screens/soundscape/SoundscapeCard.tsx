@@ -22,7 +22,7 @@ export function SoundscapeCard({ variant, className }: SoundscapeCardProps): Rea
     return (
         <Card className={mergeClasses("min-h-44 p-0", className)}>
             <SoundscapeVisualizer />
-            <Scrim />
+            <Scrim className="h-28" />
             <Touchable
                 label={`Open the soundscape, ${presetName}`}
                 className="grow justify-end p-3.5 pr-20"

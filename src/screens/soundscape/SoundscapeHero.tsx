@@ -16,12 +16,12 @@ interface SoundscapeHeroProps {
 
 export function SoundscapeHero({ style, children }: SoundscapeHeroProps): ReactElement {
     const { paddingTop, paddingLeft } = useContentInsets();
-    const { isPhoneLandscape } = useLayout();
+    const { isShort } = useLayout();
 
     return (
         <View className="justify-between" style={{ paddingTop, paddingLeft, ...style }}>
             <SoundscapeVisualizer />
-            <Scrim className={isPhoneLandscape ? "h-56" : undefined} />
+            <Scrim className={isShort ? "h-3/4" : undefined} />
             <View className="flex-row justify-between px-4 py-2">
                 <BackButton />
                 <IconButton icon="expand-outline" label="Full screen" onPress={() => openRoute("/visualizer")} />

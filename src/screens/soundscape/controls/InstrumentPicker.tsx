@@ -14,11 +14,14 @@ export function InstrumentPicker({ layerId }: { layerId: LayerId }): ReactElemen
     const { label, color } = CONTROL_APPEARANCE[layerId];
 
     return (
-        <View className="-mr-4 flex-row items-center">
-            <View className="mr-2 size-2 rounded-full" style={{ backgroundColor: color }} />
-            <Text className="min-w-11 font-medium">{label}</Text>
+        <View className="flex-row items-start">
+            <View className="min-h-11 min-w-[72px] flex-row items-center gap-2 pr-2">
+                <View className="size-2 rounded-full" style={{ backgroundColor: color }} />
+                <Text className="font-medium">{label}</Text>
+            </View>
             <View className="flex-1">
                 <FilterChips
+                    isWrapping
                     label={`${label} sound`}
                     options={getLayerInstruments(layerId).map((instrument) => ({
                         value: instrument.id,
