@@ -1,5 +1,5 @@
 use axum::{Json, extract::State, http::StatusCode};
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, SecondsFormat, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -34,7 +34,8 @@ enum SlotStatus {
 struct SlotBody {
     id: Uuid,
     kind: SlotKind,
-    start_utc: DateTime<Utc>,
+    #[schema(value_type = DateTime<Utc>)]
+    start_utc: String,
     length_min: i64,
     status: SlotStatus,
     /// Present while held. A duration, so that the countdown does not depend on the device's clock.
@@ -49,7 +50,8 @@ impl SlotBody {
         Self {
             id: slot.id,
             kind: slot.kind,
-            start_utc: slot.starts_at,
+            // chrono's `Serialize` writes digit by digit, which doubles the time to serialize a list of slots.
+            start_utc: slot.starts_at.to_rfc3339_opts(SecondsFormat::Secs, true),
             length_min: slot.kind.duration().num_minutes(),
             status: if hold_expires_at.is_some() { SlotStatus::Held } else { SlotStatus::Open },
             hold_remaining_seconds: hold_expires_at.map(|expires_at| (expires_at - now).num_seconds()),

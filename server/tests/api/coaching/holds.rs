@@ -25,7 +25,13 @@ async fn slots_are_listed_in_utc_from_the_given_time() {
 
     let slots = app.create_device().get_json("/slots?from=2027-03-16T13:00:00-04:00").await;
 
-    let expected = json!({ "id": slot_id, "kind": "session", "startUtc": "2027-03-16T17:00:00Z", "lengthMin": 60, "status": "open" });
+    let expected = json!({
+        "id": slot_id,
+        "kind": "session",
+        "startUtc": "2027-03-16T17:00:00Z",
+        "lengthMin": 60,
+        "status": "open",
+    });
     assert_eq!(slots, json!([expected]));
 }
 
