@@ -23,7 +23,7 @@ export function CoachingCard({ className }: { className?: string }): ReactElemen
 
     return (
         <ArtworkCard subject="coaching" title={SESSION_HEADLINES[kind]} subtitle={subtitle} className={className}>
-            <Button variant="light" label="Find a time" className="mt-3 max-w-md" onPress={() => openRoute("/book")} />
+            <Button variant="light" label="Find a time" className="mt-3 max-w-xl" onPress={() => openRoute("/book")} />
         </ArtworkCard>
     );
 }
