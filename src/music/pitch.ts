@@ -9,7 +9,7 @@ export const STANDARD_REFERENCE_HZ: ReferenceHz = 440;
 
 const A4_MIDI_NOTE = 69;
 
-export function convertSemitonesToRatio(semitones: number): number {
+function convertSemitonesToRatio(semitones: number): number {
     return 2 ** (semitones / SEMITONES_PER_OCTAVE);
 }
 

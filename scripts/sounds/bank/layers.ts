@@ -1,4 +1,4 @@
-import { type LayerId, PITCHED_LAYER_IDS } from "@/audio/soundscape/mix";
+import type { LayerId } from "@/audio/soundscape/mix";
 
 /** The engine loops a sustained note, plays a one-shot once, and overlaps random excerpts of a looped texture. */
 export type RecordingKind = "sustained" | "oneShot" | "texture";
@@ -15,7 +15,3 @@ export const RECORDING_KINDS: Record<LayerId, RecordingKind> = {
     field: "texture",
     dust: "texture",
 };
-
-export function isPitchedLayer(layer: LayerId): boolean {
-    return PITCHED_LAYER_IDS.some((pitchedLayer) => pitchedLayer === layer);
-}

@@ -1,9 +1,9 @@
-import type { LayerId } from "@/audio/soundscape/mix";
+import { isPitchedLayer, type LayerId } from "@/audio/soundscape/mix";
 import { convertDecibelsToGain } from "@/utils/math";
 import { limitBand } from "../dsp/filters";
 import { crossfadeEnds, levelLoop, processLoop } from "../dsp/loop";
 import { applyFades, applyGain, getDurationSec, getFrameCount, measurePeak, type Signal } from "../dsp/signal";
-import { isPitchedLayer, RECORDING_KINDS } from "./layers";
+import { RECORDING_KINDS } from "./layers";
 
 const PEAK_DBFS = -3;
 const DC_CUTOFF_HZ = 18;

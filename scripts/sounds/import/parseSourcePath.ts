@@ -1,8 +1,7 @@
 import path from "node:path";
 import { Note } from "tonal";
 import type { Instrument } from "@/audio/bank/manifest";
-import { LAYER_IDS, type LayerId } from "@/audio/soundscape/mix";
-import { isPitchedLayer } from "../bank/layers";
+import { isPitchedLayer, LAYER_IDS, type LayerId } from "@/audio/soundscape/mix";
 
 interface SourceDescription extends Omit<Instrument, "recordings"> {
     /** The note in the file name, or null on an unpitched layer. */

@@ -4,11 +4,11 @@ import type { LayerId } from "@/audio/soundscape/mix";
 import { convertMidiNoteToHz, type ReferenceHz, STANDARD_REFERENCE_HZ } from "@/music/pitch";
 import { convertDecibelsToGain } from "@/utils/math";
 
-export interface DecodedRecording extends Recording {
+interface DecodedRecording extends Recording {
     buffer: AudioBuffer;
 }
 
-export interface DecodedInstrument extends Instrument {
+interface DecodedInstrument extends Instrument {
     recordings: DecodedRecording[];
 }
 

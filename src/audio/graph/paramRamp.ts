@@ -15,7 +15,7 @@ export interface Breakpoint {
 }
 
 /** Piecewise-linear automation of one AudioParam that stays continuous when it is interrupted. */
-export interface ParamRamp {
+interface ParamRamp {
     /** Ramps from the current value. Does nothing if value is already the target. */
     rampTo(value: number, durationSec?: number): void;
     /** Discards the automation after startTime and continues from the value at that time through breakpoints. */

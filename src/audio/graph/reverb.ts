@@ -15,7 +15,7 @@ const DELAYS_SEC = DELAY_FRAME_COUNTS.map((frameCount) => frameCount / SAMPLE_RA
 /** The native delay overwrites unread samples if maxDelayTime equals delayTime. */
 const MAX_DELAY_MARGIN_SEC = 0.01;
 
-export interface Reverb {
+interface Reverb {
     /** An explicit gain that mixes down to mono. It needs a keep-alive source, directly or through an upstream bus. */
     input: GainNode;
     /** Sets the time in which the tail falls by 60 dB, up to about 14 s. The output power stays that of the input. */

@@ -9,7 +9,7 @@ const STEAL_RELEASE_SEC = 0.15;
 const PAN_STEP = 0.25;
 const CENTER_PAN_GAIN = Math.SQRT1_2;
 
-export interface PannedVoiceOptions extends VoiceOptions {
+interface PannedVoiceOptions extends VoiceOptions {
     /** From -1 (left) to 1 (right), rounded to a quarter. */
     pan?: number;
 }

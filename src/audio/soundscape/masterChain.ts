@@ -12,7 +12,7 @@ const TILT_SHELVES = [
 
 const FADE_SEGMENT_COUNT = 12;
 
-export interface MasterChain {
+interface MasterChain {
     input: GainNode;
     setValues(values: Pick<ControlValues, "tone" | "width">, rampSec: number): void;
     fadeIn(durationSec: number): void;

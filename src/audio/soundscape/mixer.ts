@@ -32,7 +32,7 @@ const LAYER_DEPTHS: Record<LayerId, "dry" | "near" | "far"> = {
     dust: "dry",
 };
 
-export interface Mixer {
+interface Mixer {
     getLayerInput(layer: LayerId): GainNode;
     setValues(values: ControlValues, gainDb: number, rampSec: number): void;
     muteReverb(rampSec: number): void;

@@ -37,7 +37,7 @@ interface SamplerOptions {
     getLayerOutput: (layer: LayerId) => GainNode;
 }
 
-export interface Sampler {
+interface Sampler {
     playNote(note: NoteEvent, instrumentId: string): void;
     releaseLayers(layers: readonly LayerId[], releaseSec: number): void;
     /** Sounding pitched voices glide to the new tuning. */

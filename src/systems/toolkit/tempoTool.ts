@@ -1,7 +1,7 @@
 import { observable } from "@legendapp/state";
-import * as Clipboard from "expo-clipboard";
 import { appendTap, getTappedBpm } from "@/music/tapTempo";
 import { type Meter, normalizeBpm } from "@/music/tempo";
+import { copyText } from "@/systems/clipboard/copyText";
 import { presentToast } from "@/systems/overlays/toast";
 import { setHeardPulseBpm } from "@/systems/soundscape/pulseTempo";
 import { soundscape$ } from "@/systems/soundscape/soundscape";
@@ -33,12 +33,8 @@ export function stepBpm(direction: 1 | -1): void {
 }
 
 export async function copyValue({ id, text, unit }: CopyableValue): Promise<void> {
-    const isCopied = await Clipboard.setStringAsync(text).catch(() => false);
-    if (isCopied) {
+    if (await copyText(text, `Copied · ${text} ${unit}`)) {
         copiedValueId$.set(id);
-        presentToast({ message: `Copied · ${text} ${unit}` });
-    } else {
-        presentToast({ tone: "error", message: "Couldn't reach the clipboard. Try again." });
     }
 }
 

@@ -7,7 +7,7 @@ const MINOR_NINTH = 13;
 /** Below A3, two notes a whole tone apart beat roughly. */
 const LOWEST_NOTE_OF_MAJOR_SECOND = 57;
 
-export interface HeldNote {
+interface HeldNote {
     layer: LayerId;
     midiNote: number;
     releaseTime: number;

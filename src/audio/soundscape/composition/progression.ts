@@ -27,8 +27,10 @@ export function createProgression(random: Random): Progression {
 
     function planCycle(tapeRate: number, time: number): void {
         const { tonic, departures } = CHORD_PALETTES[key.scale];
-        const route = random.shuffle(Object.values(departures)).slice(0, random.integer(1, MAX_DEPARTURE_COUNT));
-        for (const chord of [tonic, ...route]) {
+        const departureChords = random
+            .shuffle(Object.values(departures))
+            .slice(0, random.integer(1, MAX_DEPARTURE_COUNT));
+        for (const chord of [tonic, ...departureChords]) {
             const [minSec, maxSec] = chord === tonic ? TONIC_DURATION_SEC : DEPARTURE_DURATION_SEC;
             const startTime = getPlannedEndTime(time);
             timeline.push({ chord, startTime, endTime: startTime + random.real(minSec, maxSec) / tapeRate });

@@ -25,10 +25,10 @@ export type PitchSelector = (time: number) => { midiNote: number | null; latestR
 /** A line of long looped notes. Each duration is drawn anew, so lines never fall into step. */
 export function createSustainedLine(context: LineContext, spec: SustainedLineSpec, selectPitch: PitchSelector): Line {
     const { layer, ensemble, random } = context;
-    const drawSeconds = (range: Range): number => random.real(...range) / ensemble.tapeRate;
+    const drawDurationSec = (range: Range): number => random.real(...range) / ensemble.tapeRate;
 
     function drawRestSec(): number {
-        return spec.restSec ? (1 - (1 - MIN_REST_RATIO) * ensemble.activity) * drawSeconds(spec.restSec) : 0;
+        return spec.restSec ? (1 - (1 - MIN_REST_RATIO) * ensemble.activity) * drawDurationSec(spec.restSec) : 0;
     }
 
     let hasOpeningRest = spec.minActivity !== undefined;
@@ -50,8 +50,11 @@ export function createSustainedLine(context: LineContext, spec: SustainedLineSpe
         }
 
         const { midiNote, latestReleaseTime = Infinity } = pitch;
-        const releaseTime = Math.max(time + attackSec, Math.min(time + drawSeconds(spec.holdSec), latestReleaseTime));
-        const releaseSec = drawSeconds(spec.fadeSec);
+        const releaseTime = Math.max(
+            time + attackSec,
+            Math.min(time + drawDurationSec(spec.holdSec), latestReleaseTime),
+        );
+        const releaseSec = drawDurationSec(spec.fadeSec);
         const endTime = releaseTime + releaseSec;
         const note = {
             layer,

@@ -118,7 +118,7 @@ test("a failed copy shows an error", async () => {
 
     await pressCell("1/4 straight, 500 ms");
 
-    expect(screen.getByText("Couldn't reach the clipboard. Try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t reach the clipboard. Try again.")).toBeOnTheScreen();
 });
 
 test("the beats per bar set the length of a slow LFO", async () => {
