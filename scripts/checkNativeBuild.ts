@@ -3,13 +3,15 @@ import assert from "node:assert/strict";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-function checkBundleSources(platform: string): void {
+function checkBundle(platform: string): void {
     const bundleDirectory = `dist/_expo/static/js/${platform}`;
-    const sources: string[] = readdirSync(bundleDirectory)
-        .filter((fileName) => fileName.endsWith(".map"))
-        .flatMap((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), "utf8")).sources);
+    const [bundleName] = readdirSync(bundleDirectory).filter((fileName) => !fileName.endsWith(".map"));
+    const bundlePath = path.join(bundleDirectory, bundleName);
+    const sources: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8")).sources;
 
     assert(sources.includes("/src/registerApp.tsx"), `The ${platform} source map does not list /src/registerApp.tsx`);
+    // NativeWind's generated module starts with this key. Without it the app builds, but has no styles.
+    assert(readFileSync(bundlePath).includes("$compiled"), `The ${platform} bundle has no NativeWind styles`);
     assert.deepEqual(
         sources.filter((source) => /^\/(dev|test|e2e|scripts)\/|^\/src\/.*__tests__/.test(source)),
         [],
@@ -32,8 +34,8 @@ function checkAndroidProject(): void {
     assert.match(manifest, /android\.permission\.RECORD_AUDIO" tools:node="remove"/);
 }
 
-checkBundleSources("ios");
-checkBundleSources("android");
+checkBundle("ios");
+checkBundle("android");
 checkIosProject();
 checkAndroidProject();
 console.log("Both bundles hold only app code. Both projects play in the background and request no microphone.");
