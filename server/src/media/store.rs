@@ -15,6 +15,7 @@ use uuid::Uuid;
 
 /// object_store reads a local file in chunks of 8 KiB, each in a blocking task of its own, which limits throughput.
 const FILE_CHUNK_BYTES: usize = 256 * 1024;
+const S3_MIN_PART_BYTES: usize = 5 << 20;
 const S3_READ_TIMEOUT: Duration = Duration::from_secs(60);
 
 #[derive(Args, Clone, Default)]
@@ -47,7 +48,11 @@ impl MediaConfig {
 
 /// Objects in a local directory or an S3 bucket, each at the key `<media_id>/<name>`.
 #[derive(Clone)]
-pub struct MediaStore(Arc<dyn ObjectStore>);
+pub struct MediaStore {
+    objects: Arc<dyn ObjectStore>,
+    /// The size of the parts in which an upload is buffered and written.
+    part_bytes: usize,
+}
 
 impl MediaStore {
     pub(crate) fn new(config: &MediaConfig) -> anyhow::Result<Self> {
@@ -55,7 +60,8 @@ impl MediaStore {
             let directory = &config.media_directory;
             std::fs::create_dir_all(directory)
                 .with_context(|| format!("cannot create MEDIA_DIRECTORY {}", directory.display()))?;
-            return Ok(Self(Arc::new(LocalFileSystem::new_with_prefix(directory)?.with_automatic_cleanup(true))));
+            let objects = LocalFileSystem::new_with_prefix(directory)?.with_automatic_cleanup(true);
+            return Ok(Self { objects: Arc::new(objects), part_bytes: FILE_CHUNK_BYTES });
         };
         // The default limit of 30 s covers the whole response, and would cut off a large download to a phone.
         let client_options = ClientOptions::new().with_timeout_disabled().with_read_timeout(S3_READ_TIMEOUT);
@@ -69,25 +75,26 @@ impl MediaStore {
         if let Some(endpoint) = &config.s3_endpoint {
             builder = builder.with_endpoint(endpoint.as_str()).with_allow_http(endpoint.scheme() == "http");
         }
-        Ok(Self(Arc::new(builder.build()?)))
+        Ok(Self { objects: Arc::new(builder.build()?), part_bytes: S3_MIN_PART_BYTES })
     }
 
     pub(super) async fn write_object(&self, media_id: Uuid, name: &str, bytes: Vec<u8>) -> anyhow::Result<()> {
-        self.0.put(&get_key(media_id, name), bytes.into()).await?;
+        self.objects.put(&get_key(media_id, name), bytes.into()).await?;
         Ok(())
     }
 
     pub(super) async fn create_writer(&self, media_id: Uuid, name: &str) -> anyhow::Result<WriteMultipart> {
-        Ok(WriteMultipart::new(self.0.put_multipart(&get_key(media_id, name)).await?))
+        let upload = self.objects.put_multipart(&get_key(media_id, name)).await?;
+        Ok(WriteMultipart::new_with_chunk_size(upload, self.part_bytes))
     }
 
     pub(super) async fn get_size_bytes(&self, media_id: Uuid, name: &str) -> anyhow::Result<u64> {
-        Ok(self.0.head(&get_key(media_id, name)).await?.size)
+        Ok(self.objects.head(&get_key(media_id, name)).await?.size)
     }
 
     pub(super) async fn stream_range(&self, media_id: Uuid, name: &str, range: Range<u64>) -> anyhow::Result<Body> {
         let options = GetOptions::new().with_range(Some(range.clone()));
-        match self.0.get_opts(&get_key(media_id, name), options).await?.payload {
+        match self.objects.get_opts(&get_key(media_id, name), options).await?.payload {
             GetResultPayload::Stream(chunks) => Ok(Body::from_stream(chunks)),
             GetResultPayload::File(file, _) => {
                 let mut file = tokio::fs::File::from_std(file);
@@ -99,7 +106,7 @@ impl MediaStore {
 
     /// Opens an object for blocking reads. An S3 object is first copied to a temporary file.
     pub(super) async fn open_file(&self, media_id: Uuid, name: &str) -> anyhow::Result<File> {
-        match self.0.get(&get_key(media_id, name)).await?.payload {
+        match self.objects.get(&get_key(media_id, name)).await?.payload {
             GetResultPayload::File(file, _) => Ok(file),
             GetResultPayload::Stream(chunks) => {
                 let mut file = tokio::fs::File::from_std(tempfile::tempfile()?);
@@ -111,8 +118,8 @@ impl MediaStore {
     }
 
     pub(super) async fn delete_objects(&self, media_id: Uuid) -> anyhow::Result<()> {
-        let keys = self.0.list(Some(&media_id.to_string().into())).map_ok(|object| object.location);
-        self.0.delete_stream(keys.boxed()).try_collect::<Vec<_>>().await?;
+        let keys = self.objects.list(Some(&media_id.to_string().into())).map_ok(|object| object.location);
+        self.objects.delete_stream(keys.boxed()).try_collect::<Vec<_>>().await?;
         Ok(())
     }
 }

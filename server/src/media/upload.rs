@@ -20,7 +20,7 @@ use crate::{
 
 pub const IMAGE_SIZE_LIMIT: SizeLimit = SizeLimit { max_bytes: 40 << 20, message: "This picture is over 40 MB." };
 pub const FILE_SIZE_LIMIT: SizeLimit = SizeLimit { max_bytes: 2 << 30, message: "This file is over 2 GB." };
-/// A part is 5 MiB, so this bounds the memory of an upload.
+/// Bounds the memory of an upload.
 const MAX_CONCURRENT_PARTS: usize = 2;
 
 #[derive(Clone, Copy)]
