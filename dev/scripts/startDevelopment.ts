@@ -54,7 +54,9 @@ async function main(): Promise<void> {
         await sleep(HEALTH_POLL_INTERVAL_MS);
     }
 
-    startProcess("expo", ["start", "--dev-client", ...process.argv.slice(2), "dev"], {
+    // NativeWind applies its styles on a phone only if the working directory is the project root.
+    startProcess("expo", ["start", "--dev-client", ...process.argv.slice(2)], {
+        cwd: "dev",
         env: { ...EXPO_DEFAULTS, ...environment, EXPO_PUBLIC_API_PORT: apiPort },
     });
 }
