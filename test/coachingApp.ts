@@ -32,13 +32,13 @@ export async function killApp() {
     fakeServices.network.setOnline(true);
 }
 
-export async function pressControl(role: "button" | "radio" | "checkbox", name: string | RegExp) {
+export async function pressControl(name: string | RegExp, role: "button" | "radio" | "checkbox") {
     fireEvent.press(screen.getByRole(role, { name }));
     await advanceTime();
 }
 
 export async function pressButton(name: string | RegExp) {
-    await pressControl("button", name);
+    await pressControl(name, "button");
 }
 
 export function fillFields(textByLabel: Record<string, string>) {
@@ -59,7 +59,7 @@ export async function setOnline(isOnline: boolean) {
 
 /** From the calendar, holds time and fills in a valid form. */
 export async function fillBookingForm(time = "17:00") {
-    await pressControl("radio", time);
+    await pressControl(time, "radio");
     await pressButton("Continue");
     fillFields({ Name: "Mika Sato", "E-mail": "mika@example.com", Goals: "Cleaner pads" });
 }

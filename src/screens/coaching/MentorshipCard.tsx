@@ -1,15 +1,15 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { ShortcutCard } from "@/components/ShortcutCard";
-import { applicationDraft$, latestApplication$ } from "@/systems/coaching/mentorship/application";
+import { hasDraftToContinue, latestApplication$ } from "@/systems/coaching/mentorship/application";
 import { LAYER_COLORS } from "@/theme/colors";
 import { openRoute } from "@/utils/navigation";
 
 function describeProgress(): string {
-    if (latestApplication$.get()?.status === "submitted") {
-        return "Application received";
+    if (hasDraftToContinue()) {
+        return "Continue your draft";
     }
-    return applicationDraft$.goals.get() === "" ? "Six weeks · apply" : "Continue your draft";
+    return latestApplication$.get()?.status === "submitted" ? "Application received" : "Six weeks · apply";
 }
 
 export function MentorshipCard(): ReactElement {

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { DateBadge } from "@/screens/coaching/DateBadge";
 import type { Session } from "@/systems/coaching/sessions/session";
-import { SESSION_TITLES } from "@/systems/coaching/sessions/sessionText";
-import { formatClockTime, formatDate, formatTimeZoneCity } from "@/systems/time/formatTime";
+import { describeSessionTime, SESSION_TITLES } from "@/systems/coaching/sessions/sessionText";
+import { getServerTimeMs } from "@/systems/connection/serverClock";
 import { timeSettings$ } from "@/systems/time/timeSettings";
 
 interface SessionSummaryProps {
@@ -16,10 +16,8 @@ interface SessionSummaryProps {
 }
 
 export function SessionSummary({ session, isMuted, children }: SessionSummaryProps): ReactElement {
-    const timeSettings = useValue(timeSettings$);
-    const { kind, startUtc, endUtc } = session;
-    const weekday = formatDate(startUtc, "shortWeekday", timeSettings);
-    const timeRange = `${formatClockTime(startUtc, timeSettings)}–${formatClockTime(endUtc, timeSettings)}`;
+    const { kind, startUtc } = session;
+    const timeText = useValue(() => describeSessionTime(session, getServerTimeMs(), timeSettings$.get()));
 
     return (
         <View className="flex-row items-center gap-3">
@@ -29,7 +27,7 @@ export function SessionSummary({ session, isMuted, children }: SessionSummaryPro
                     <Text className="shrink font-semibold">{SESSION_TITLES[kind]}</Text>
                     {children}
                 </View>
-                <Text variant="caption">{`${weekday} ${timeRange} · ${formatTimeZoneCity(timeSettings.timeZone)}`}</Text>
+                <Text variant="caption">{timeText}</Text>
             </View>
         </View>
     );

@@ -1,14 +1,9 @@
 import type { ReactElement } from "react";
-import { Sheet } from "@/components/Sheet";
+import { Sheet, type SheetVisibility } from "@/components/Sheet";
 import { TimeZoneList } from "@/screens/time/TimeZoneList";
 import { timeZoneOverride$ } from "@/systems/time/timeSettings";
 
-interface TimeZoneSheetProps {
-    isOpen: boolean;
-    onClose: () => void;
-}
-
-export function TimeZoneSheet({ isOpen, onClose }: TimeZoneSheetProps): ReactElement {
+export function TimeZoneSheet({ isOpen, onClose }: SheetVisibility): ReactElement {
     const selectTimeZone = (timeZone: string | null): void => {
         timeZoneOverride$.set(timeZone);
         onClose();

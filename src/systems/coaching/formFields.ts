@@ -12,7 +12,7 @@ const WEB_LINK_PATTERN = /^https?:\/\/[^\s/@.]+(\.[^\s/@.]+)+([/?#].*)?$/i;
 const FIELD_NAMES = ["name", "email", "goals", "level", "sampleUrl"] as const;
 
 export type FieldName = (typeof FIELD_NAMES)[number];
-export type FieldErrors = Partial<Record<FieldName, string>>;
+type FieldErrors = Partial<Record<FieldName, string>>;
 
 /** Undoes what keyboards and copying add: full-width or invisible characters, capitals, and spaces at punctuation. */
 function normalizeEmail(text: string): string {

@@ -1,5 +1,5 @@
 import { availability$, availabilityFailure$ } from "@/systems/coaching/booking/availability";
-import { handleSessionsChange } from "@/systems/coaching/booking/submitBooking";
+import { clearConfirmedGoals, showSubmittedBooking } from "@/systems/coaching/booking/submitBooking";
 import { refreshApplication } from "@/systems/coaching/mentorship/application";
 import { syncChecklistChanges } from "@/systems/coaching/sessions/checklist";
 import { refreshSessions, sessions$, sessionsFailure$ } from "@/systems/coaching/sessions/sessions";
@@ -15,10 +15,11 @@ function clearRequestResults(): void {
 
 export function startCoachingSystem(): Disposer {
     // The last run may have ended between storing a booking and ending its attempt.
-    handleSessionsChange();
+    showSubmittedBooking();
 
     return combineDisposers([
-        sessions$.onChange(handleSessionsChange),
+        sessions$.onChange(showSubmittedBooking),
+        sessions$.onChange(({ getPrevious }) => clearConfirmedGoals(getPrevious())),
         subscribeToServerEvent("bookings", refreshSessions),
         subscribeToServerEvent("bookings", refreshApplication),
         subscribeToServerEvent("bookings", syncChecklistChanges),

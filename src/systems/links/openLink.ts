@@ -8,7 +8,7 @@ export async function openWebPage(url: string): Promise<void> {
     try {
         await openBrowserAsync(url, { toolbarColor: COLORS.canvas, controlsColor: COLORS.link });
     } catch {
-        presentToast({ tone: "error", message: "Couldn't open the link. Check that a browser is installed." });
+        presentToast({ tone: "error", message: "Couldn’t open the link. Check that a browser is installed." });
     }
 }
 

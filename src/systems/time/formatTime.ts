@@ -2,6 +2,9 @@ import { differenceInCalendarDays, format, parseISO } from "date-fns";
 import type { TimeSettings } from "@/systems/time/timeSettings";
 import { getLocalDate, getZonedTime, type Instant, type LocalDate } from "@/systems/time/zonedTime";
 
+// Beyond this age, a date without its year could be taken for a recent one.
+const MAX_AGE_DAYS_WITHOUT_YEAR = 300;
+
 const DATE_PATTERNS = {
     weekday: { dayFirst: "EEEE", monthFirst: "EEEE" },
     shortWeekday: { dayFirst: "EEE", monthFirst: "EEE" },
@@ -9,6 +12,7 @@ const DATE_PATTERNS = {
     shortWithYear: { dayFirst: "d MMM yyyy", monthFirst: "MMM d, yyyy" },
     longWithYear: { dayFirst: "d MMMM yyyy", monthFirst: "MMMM d, yyyy" },
     longWithWeekday: { dayFirst: "EEEE d MMMM", monthFirst: "EEEE, MMMM d" },
+    year: { dayFirst: "yyyy", monthFirst: "yyyy" },
     monthAndYear: { dayFirst: "MMMM yyyy", monthFirst: "MMMM yyyy" },
 } as const;
 
@@ -31,6 +35,18 @@ export function formatClockTime(instant: Instant, { timeZone, uses24HourClock }:
 /** 0 for today, 1 for tomorrow and -1 for yesterday, in the display time zone. */
 export function getDayOffset(instant: Instant, now: Instant, { timeZone }: TimeSettings): number {
     return differenceInCalendarDays(parseISO(getLocalDate(instant, timeZone)), parseISO(getLocalDate(now, timeZone)));
+}
+
+export function needsYear(instant: Instant, now: Instant, settings: TimeSettings): boolean {
+    return getDayOffset(instant, now, settings) < -MAX_AGE_DAYS_WITHOUT_YEAR;
+}
+
+/** "Yesterday", "4 Jan", or "4 Jan 2026" for an old date. */
+export function formatPastDate(instant: Instant, now: Instant, settings: TimeSettings): string {
+    if (getDayOffset(instant, now, settings) === -1) {
+        return "Yesterday";
+    }
+    return formatDate(instant, needsYear(instant, now, settings) ? "shortWithYear" : "short", settings);
 }
 
 /** "today, 18:30", "tomorrow, 18:30", "Thursday, 18:30" within six days, and otherwise "Thursday 28 January, 18:30". */

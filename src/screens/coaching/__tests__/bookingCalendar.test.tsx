@@ -51,11 +51,11 @@ test("a device in New York sees its own date and clock format", async () => {
 test("choosing Auckland moves a slot to its local date", async () => {
     bookingApi.slots = [createSlot("march", "2027-03-09T17:00:00Z")];
     await launchApp("/book");
-    await pressControl("radio", "Tuesday 9 March");
+    await pressControl("Tuesday 9 March", "radio");
 
     await pressButton(/^Time zone/);
     fillFields({ "Search time zones": "auck" });
-    await pressControl("radio", /^Auckland/);
+    await pressControl(/^Auckland/, "radio");
     await advanceTime(500);
 
     expect(screen.getByRole("radio", { name: "Wednesday 10 March" })).toBeChecked();
@@ -95,7 +95,7 @@ test.each([
     bookingApi.terms.offers[1].unavailableReason = unavailableReason;
     await launchApp("/book");
 
-    await pressControl("radio", /^Coaching session/);
+    await pressControl(/^Coaching session/, "radio");
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

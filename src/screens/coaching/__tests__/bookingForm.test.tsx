@@ -89,7 +89,7 @@ test("a lost slot keeps the form's text", async () => {
     bookingApi.slots.shift();
     await pressButton(SUBMIT_LABEL);
 
-    await pressControl("radio", "17:30");
+    await pressControl("17:30", "radio");
     await pressButton("Continue");
 
     expect(screen.getByLabelText("Goals")).toHaveDisplayValue("Cleaner pads");

@@ -15,7 +15,7 @@ import { screen } from "@testing-library/react-native";
 
 async function holdTime(time = "17:00") {
     await launchApp("/book");
-    await pressControl("radio", time);
+    await pressControl(time, "radio");
 }
 
 test("a held time counts down from ten minutes", async () => {
@@ -86,7 +86,7 @@ test("a hold that is granted after leaving is released", async () => {
 test("switching the type of session releases the hold", async () => {
     await holdTime();
 
-    await pressControl("radio", /^Coaching session/);
+    await pressControl(/^Coaching session/, "radio");
 
     expect(bookingApi.hold).toBeNull();
 });
@@ -104,7 +104,7 @@ test("a time that was just taken is explained, and the list reloads", async () =
     await launchApp("/book");
     bookingApi.slots.shift();
 
-    await pressControl("radio", "17:00");
+    await pressControl("17:00", "radio");
 
     expect(screen.getByText("That time is gone")).toBeOnTheScreen();
     expect(screen.queryByRole("radio", { name: "17:00" })).not.toBeOnTheScreen();

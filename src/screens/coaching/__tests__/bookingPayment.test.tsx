@@ -8,11 +8,12 @@ import {
     pressControl,
     sendServerEvent,
 } from "@test/coachingApp";
-import { createPayment } from "@test/fakes/bookingFixtures";
+import { createBooking, createPayment } from "@test/fakes/bookingFixtures";
 import { withholdResponse } from "@test/fakes/fakeHttpServer";
 import { fakeServices } from "@test/fakes/fakeServices";
 import { screen } from "@testing-library/react-native";
 import { dismissBrowser, openBrowserAsync } from "expo-web-browser";
+import { bookingGoals$ } from "@/systems/coaching/booking/submitBooking";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(), dismissBrowser: jest.fn() }));
 
@@ -31,7 +32,7 @@ async function changeBooking(changes) {
 beforeEach(async () => {
     dismissBrowser.mockClear();
     await launchApp("/book");
-    await pressControl("radio", /^Coaching session/);
+    await pressControl(/^Coaching session/, "radio");
     await fillBookingForm("19:00");
     await pressButton("Continue to payment");
 });
@@ -97,6 +98,22 @@ test("after a decline, Try again books the same time with the same goals", async
 
     expect(screen.getByText("Awaiting payment")).toBeOnTheScreen();
     expect(bookingApi.bookings[1]).toMatchObject({ slotId: "wednesday-1900", goals: "Cleaner pads" });
+});
+
+test("an approval clears the goals for the next booking", async () => {
+    await changeBooking(APPROVED);
+
+    expect(bookingGoals$.peek()).toBe("");
+});
+
+test("a decline keeps goals that an earlier confirmed session also has", async () => {
+    bookingApi.bookings.push(createBooking({ goals: "Mixing" }));
+    await sendServerEvent("bookings");
+    bookingGoals$.set("Mixing");
+
+    await changeBooking({ ...DECLINED, goals: "Mixing" });
+
+    expect(bookingGoals$.peek()).toBe("Mixing");
 });
 
 test("an approval after the deadline is shown with its refund", async () => {

@@ -27,15 +27,15 @@ beforeEach(async () => {
 });
 
 test("a checked item reaches the server", async () => {
-    await pressControl("checkbox", LAST_ITEM);
+    await pressControl(LAST_ITEM, "checkbox");
 
     expect(getServerStates()).toEqual([false, false, false, true]);
 });
 
 test("items checked offline are sent after a relaunch", async () => {
     await setOnline(false);
-    await pressControl("checkbox", FIRST_ITEM);
-    await pressControl("checkbox", LAST_ITEM);
+    await pressControl(FIRST_ITEM, "checkbox");
+    await pressControl(LAST_ITEM, "checkbox");
 
     await killApp();
     await launchApp("/sessions");
@@ -45,7 +45,7 @@ test("items checked offline are sent after a relaunch", async () => {
 
 test("a list from the server does not undo an unsent change", async () => {
     fakeServices.server.setHandler(ROUTE, dropConnection);
-    await pressControl("checkbox", FIRST_ITEM);
+    await pressControl(FIRST_ITEM, "checkbox");
 
     await sendServerEvent("bookings");
 
@@ -55,8 +55,8 @@ test("a list from the server does not undo an unsent change", async () => {
 test("a change during a slow request is sent after it", async () => {
     fakeServices.server.setHandler(ROUTE, () => new Promise((resolve) => setTimeout(resolve, 1000, createBooking())));
 
-    await pressControl("checkbox", FIRST_ITEM);
-    await pressControl("checkbox", FIRST_ITEM);
+    await pressControl(FIRST_ITEM, "checkbox");
+    await pressControl(FIRST_ITEM, "checkbox");
     await advanceTime(3000);
 
     expect(fakeServices.server.getRequests(ROUTE).map(({ body }) => body.done)).toEqual([true, false]);
@@ -65,7 +65,7 @@ test("a change during a slow request is sent after it", async () => {
 test("a change that the server refuses is dropped", async () => {
     fakeServices.server.setHandler(ROUTE, () => createRefusal("not_found"));
 
-    await pressControl("checkbox", FIRST_ITEM);
+    await pressControl(FIRST_ITEM, "checkbox");
 
     expect(screen.getByRole("checkbox", { name: FIRST_ITEM })).not.toBeChecked();
 });

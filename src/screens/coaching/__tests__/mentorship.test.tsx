@@ -26,7 +26,7 @@ async function submitWithLostResponse() {
 beforeEach(async () => {
     await launchApp("/mentorship");
     fillFields({ Name: "Mika Sato", "E-mail": "mika@example.com", Goals: "Finish an EP" });
-    await pressControl("radio", "Intermediate");
+    await pressControl("Intermediate", "radio");
 });
 
 test('a valid application shows "Received"', async () => {
@@ -109,4 +109,17 @@ test('the editor\'s review turns "Received" into "Reviewed"', async () => {
     await sendServerEvent("bookings");
 
     expect(screen.getByRole("heading", { name: "Reviewed" })).toBeOnTheScreen();
+});
+
+test("Continue your draft opens the draft, not the receipt of a reviewed application", async () => {
+    await pressButton("Send application");
+    bookingApi.applications[0].status = "reviewed";
+    await sendServerEvent("bookings");
+    await pressButton("Write another application");
+    fillFields({ Goals: "Finish an album" });
+    await pressButton("Back");
+
+    await pressButton("Mentorship, Continue your draft");
+
+    expect(screen.getByLabelText("Goals")).toHaveDisplayValue("Finish an album");
 });

@@ -12,9 +12,12 @@ import { createRefusal } from "@test/fakes/fakeBookingApi";
 import { dropConnection } from "@test/fakes/fakeHttpServer";
 import { fakeServices } from "@test/fakes/fakeServices";
 import { act, screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
 import { playbackStatus$, playSoundscape } from "@/systems/playback/transport";
 import { timeZoneOverride$ } from "@/systems/time/timeSettings";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
 async function showSession(overrides = {}) {
     bookingApi.bookings = [createBooking(overrides)];
@@ -49,6 +52,14 @@ test("2027-03-16T17:00Z shows as 13:00 in New York", async () => {
     expect(screen.getByText("Tue 13:00–13:15 · New York")).toBeOnTheScreen();
 });
 
+test("an old session shows its year", async () => {
+    await showSession({ startUtc: "2026-01-15T17:30:00Z" });
+
+    await pressControl("Past", "radio");
+
+    expect(screen.getByText("Thu 18:30–18:45 · Berlin · 2026")).toBeOnTheScreen();
+});
+
 test("after an offline relaunch a session can be joined but not changed", async () => {
     await showSession();
     await killApp();
@@ -68,6 +79,23 @@ test("Join opens the meeting link", async () => {
     expect(Linking.openURL).toHaveBeenLastCalledWith("https://meet.example.com/slowlight-k3v8");
 });
 
+test("a tap on the meeting link copies it", async () => {
+    await showSession();
+
+    await pressButton("Copy meeting link");
+
+    expect(setStringAsync).toHaveBeenLastCalledWith("https://meet.example.com/slowlight-k3v8");
+});
+
+test("a failed copy of the meeting link shows an error", async () => {
+    await showSession();
+    jest.mocked(setStringAsync).mockResolvedValueOnce(false);
+
+    await pressButton("Copy meeting link");
+
+    expect(screen.getByText("Couldn’t reach the clipboard. Try again.")).toBeOnTheScreen();
+});
+
 test("Join stops the soundscape", async () => {
     await showSession();
     act(playSoundscape);
@@ -83,7 +111,7 @@ test("Join works until the end time, and then the session is completed", async (
     expect(screen.getByRole("button", { name: "Join" })).toBeEnabled();
 
     await advanceTime(1000);
-    await pressControl("radio", "Past");
+    await pressControl("Past", "radio");
 
     expect(screen.getByText("Completed")).toBeOnTheScreen();
 });
@@ -184,7 +212,7 @@ test("rescheduling returns to the list with the new time", async () => {
     await showSession();
 
     await pressButton("Reschedule");
-    await pressControl("radio", "17:30");
+    await pressControl("17:30", "radio");
     await pressButton("Move to this time");
 
     expect(screen.getByRole("heading", { name: "My Sessions" })).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { Icon } from "@/components/Icon";
 import { Notice } from "@/components/Notice";
 import { Text } from "@/components/Text";
 import { bookingFlow$, isRequestInFlight, selectSlot } from "@/systems/coaching/booking/bookingFlow";
-import { holdRemainingSeconds$ } from "@/systems/coaching/booking/hold";
+import { holdRemainingSec$ } from "@/systems/coaching/booking/hold";
 import { isOnline$ } from "@/systems/connection/connection";
 import { formatClockTime, formatDate } from "@/systems/time/formatTime";
 import { timeSettings$ } from "@/systems/time/timeSettings";
@@ -17,14 +17,14 @@ import { formatDuration } from "@/utils/format";
 
 /** A step's main button under the hold's countdown. Once the hold has expired, it offers to hold the slot again. */
 export function HeldSlotAction({ slot, label, onPress }: Action & { slot: Slot }): ReactElement {
-    const remainingSeconds = useValue(holdRemainingSeconds$);
+    const remainingSec = useValue(holdRemainingSec$);
     const timeSettings = useValue(timeSettings$);
     const isSubmitting = useValue(bookingFlow$.isSubmitting);
     const isBusy = useValue(isRequestInFlight);
     const isOnline = useValue(isOnline$);
     const startText = `${formatDate(slot.startUtc, "short", timeSettings)}, ${formatClockTime(slot.startUtc, timeSettings)}`;
 
-    if (remainingSeconds === 0 && !isSubmitting) {
+    if (remainingSec === 0 && !isSubmitting) {
         return (
             <View className="gap-2">
                 <Notice
@@ -48,7 +48,7 @@ export function HeldSlotAction({ slot, label, onPress }: Action & { slot: Slot }
             <View role="timer" className="flex-row items-center justify-center gap-1.5">
                 <Icon name="time-outline" size={15} color={COLORS.muted} />
                 <Text variant="caption" isTabular className="shrink">
-                    {`${startText} is held for you for ${formatDuration(remainingSeconds)}`}
+                    {`${startText} is held for you for ${formatDuration(remainingSec)}`}
                 </Text>
             </View>
             <Button label={label} isBusy={isBusy} disabled={!isOnline} onPress={onPress} />

@@ -8,7 +8,7 @@ import { HeldSlotAction } from "@/screens/coaching/booking/HeldSlotAction";
 import { useServerTime } from "@/screens/coaching/useServerTime";
 import { type Availability, isInsideChangeWindow } from "@/systems/coaching/booking/availability";
 import { bookingFlow$ } from "@/systems/coaching/booking/bookingFlow";
-import { holdRemainingSeconds$ } from "@/systems/coaching/booking/hold";
+import { holdRemainingSec$ } from "@/systems/coaching/booking/hold";
 import { submitReschedule } from "@/systems/coaching/booking/submitBooking";
 import type { Session } from "@/systems/coaching/sessions/session";
 import { goBack } from "@/utils/navigation";
@@ -21,7 +21,7 @@ interface TimeStepFooterProps {
 
 export function TimeStepFooter({ availability, slot, sessionToMove }: TimeStepFooterProps): ReactElement {
     const nowMs = useServerTime();
-    const isHoldActive = useValue(() => holdRemainingSeconds$.get() > 0);
+    const isHoldActive = useValue(() => holdRemainingSec$.get() > 0);
     const label = sessionToMove ? "Move to this time" : "Continue";
 
     const acceptSlot = (slotId: string): void => {

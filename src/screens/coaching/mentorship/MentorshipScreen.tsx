@@ -3,11 +3,13 @@ import { type ReactElement, useState } from "react";
 import { Screen } from "@/components/Screen";
 import { ApplicationForm } from "@/screens/coaching/mentorship/ApplicationForm";
 import { ApplicationReceipt } from "@/screens/coaching/mentorship/ApplicationReceipt";
-import { latestApplication$ } from "@/systems/coaching/mentorship/application";
+import { hasDraftToContinue, latestApplication$ } from "@/systems/coaching/mentorship/application";
 
 export function MentorshipScreen(): ReactElement {
-    const [dismissedApplicationId, setDismissedApplicationId] = useState<string>();
     const application = useValue(latestApplication$);
+    const [dismissedApplicationId, setDismissedApplicationId] = useState(() =>
+        hasDraftToContinue() ? application?.id : undefined,
+    );
 
     return (
         <Screen title="Mentorship">

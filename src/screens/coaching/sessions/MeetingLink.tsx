@@ -1,20 +1,18 @@
-import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { presentToast } from "@/systems/overlays/toast";
+import { copyText } from "@/systems/clipboard/copyText";
 import { COLORS } from "@/theme/colors";
 
 /** Copies the link, for a student who joins from the computer that runs their DAW. */
 export function MeetingLink({ meetingUrl }: { meetingUrl: string }): ReactElement {
-    const copyLink = async (): Promise<void> => {
-        await setStringAsync(meetingUrl);
-        presentToast({ message: "Link copied" });
-    };
-
     return (
-        <Touchable label="Copy meeting link" className="flex-row items-center gap-2" onPress={copyLink}>
+        <Touchable
+            label="Copy meeting link"
+            className="flex-row items-center gap-2"
+            onPress={() => copyText(meetingUrl, "Link copied")}
+        >
             <Icon name="link-outline" size={16} color={COLORS.muted} />
             <Text variant="caption" numberOfLines={1} className="flex-1">
                 {meetingUrl.replace(/^https?:\/\//, "")}

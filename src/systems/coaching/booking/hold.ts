@@ -6,7 +6,7 @@ const COUNTDOWN_INTERVAL_MS = 250;
 /** The selected slot. It stays selected after its hold expires, so that it can be held again. */
 export const heldSlot$ = observable<Slot | null>(null);
 
-export const holdRemainingSeconds$ = observable(0);
+export const holdRemainingSec$ = observable(0);
 
 // On the monotonic clock, which neither a wrong date setting nor a change to it affects.
 let holdExpiresAtMs = 0;
@@ -15,7 +15,7 @@ let countdownTimer: ReturnType<typeof setTimeout> | undefined;
 function updateCountdown(): void {
     clearTimeout(countdownTimer);
     const remainingMs = holdExpiresAtMs - performance.now();
-    holdRemainingSeconds$.set(Math.max(0, Math.ceil(remainingMs / 1000)));
+    holdRemainingSec$.set(Math.max(0, Math.ceil(remainingMs / 1000)));
     if (remainingMs > 0) {
         countdownTimer = setTimeout(updateCountdown, COUNTDOWN_INTERVAL_MS);
     }
@@ -39,7 +39,7 @@ export function expireHold(): void {
 /** Adopts the server's view: a hold from before a relaunch, or less time after the monotonic clock paused in sleep. */
 export function reconcileHold(slots: Slot[]): void {
     const serverSlot = slots.find(({ status }) => status === "held");
-    if (serverSlot && (serverSlot.id !== heldSlot$.peek()?.id || holdRemainingSeconds$.peek() === 0)) {
+    if (serverSlot && (serverSlot.id !== heldSlot$.peek()?.id || holdRemainingSec$.peek() === 0)) {
         setHeldSlot(serverSlot);
         return;
     }

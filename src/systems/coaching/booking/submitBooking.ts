@@ -5,6 +5,7 @@ import { bookingFlow$, reportFailure, showSession, submitHeldSlot } from "@/syst
 import { setHeldSlot } from "@/systems/coaching/booking/hold";
 import { contact$ } from "@/systems/coaching/contact";
 import { emailSchema, goalsSchema, nameSchema } from "@/systems/coaching/formFields";
+import type { Session } from "@/systems/coaching/sessions/session";
 import { refreshSessions, sessions$, storeSession } from "@/systems/coaching/sessions/sessions";
 import { sendRequest } from "@/systems/connection/request";
 import { presentToast } from "@/systems/overlays/toast";
@@ -21,15 +22,19 @@ export function getBookingFormValues(): z.input<typeof bookingFormSchema> {
     return { ...contact$.get(), goals: bookingGoals$.get() };
 }
 
-/** Runs at each change to the sessions, because a booking can arrive in a list when its own response was lost. */
-export function handleSessionsChange(): void {
-    // The goals are kept until their booking is confirmed, so that they outlast a declined payment.
-    if (
-        sessions$.peek()?.some(({ status, goals }) => status === "confirmed" && goals === bookingGoals$.peek().trim())
-    ) {
+/** The goals are kept until their booking is confirmed, so that they outlast a declined payment. */
+export function clearConfirmedGoals(previousSessions: Session[] | null): void {
+    const typedGoals = bookingGoals$.peek().trim();
+    const countConfirmed = (sessions: Session[] | null): number =>
+        (sessions ?? []).filter(({ status, goals }) => status === "confirmed" && goals === typedGoals).length;
+
+    if (countConfirmed(sessions$.peek()) > countConfirmed(previousSessions)) {
         bookingGoals$.set("");
     }
+}
 
+/** Runs at each change to the sessions, because a booking can arrive in a list when its own response was lost. */
+export function showSubmittedBooking(): void {
     const session = resolveAttempt();
     if (session && bookingFlow$.isOpen.peek()) {
         showSession(session.id);

@@ -53,6 +53,11 @@ export const latestApplication$ = createPersistedState<SentApplication | null>({
     initialValue: null,
 });
 
+/** While an application awaits review, its receipt takes precedence over a draft. */
+export function hasDraftToContinue(): boolean {
+    return applicationDraft$.goals.get() !== "" && latestApplication$.get()?.status !== "submitted";
+}
+
 function storeLatestApplication(application: SentApplication | null): void {
     if (application && application.id !== latestApplication$.peek()?.id) {
         const draft = applicationDraft$.peek();

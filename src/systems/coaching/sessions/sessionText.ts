@@ -1,6 +1,6 @@
 import { getServices } from "@/services/services";
 import type { Session, SessionKind, SessionPayment } from "@/systems/coaching/sessions/session";
-import { getDayOffset } from "@/systems/time/formatTime";
+import { formatClockTime, formatDate, formatTimeZoneCity, getDayOffset, needsYear } from "@/systems/time/formatTime";
 import type { TimeSettings } from "@/systems/time/timeSettings";
 
 export const SESSION_TITLES: Record<SessionKind, string> = {
@@ -43,6 +43,18 @@ export function describeCancellation({ cancellationReason, payment }: Session): 
     return [cancellationReason && CANCELLATION_TEXTS[cancellationReason], payment && describeRefund(payment)]
         .filter(Boolean)
         .join(" ");
+}
+
+/** "Thu 18:30–18:45 · Berlin", and for an old session also its year, which the date badge lacks. */
+export function describeSessionTime(
+    { startUtc, endUtc }: Pick<Session, "startUtc" | "endUtc">,
+    nowMs: number,
+    settings: TimeSettings,
+): string {
+    const weekday = formatDate(startUtc, "shortWeekday", settings);
+    const timeRange = `${formatClockTime(startUtc, settings)}–${formatClockTime(endUtc, settings)}`;
+    const text = `${weekday} ${timeRange} · ${formatTimeZoneCity(settings.timeZone)}`;
+    return needsYear(startUtc, nowMs, settings) ? `${text} · ${formatDate(startUtc, "year", settings)}` : text;
 }
 
 export function describeTimeUntil(startUtc: string, nowMs: number, settings: TimeSettings): string {

@@ -33,7 +33,7 @@ test.each([
     ["Europe/London", "2027-01-14T12:00:30Z", "London (GMT)"],
     ["America/St_Johns", "2027-01-14T02:00:00Z", "St Johns (GMT−3:30)"],
     ["America/Argentina/Buenos_Aires", "2027-01-14T12:00:00Z", "Buenos Aires (GMT−3)"],
-])("%s at %s is labelled %s", (timeZone, instant, expectedLabel) => {
+])("%s at %s is labeled %s", (timeZone, instant, expectedLabel) => {
     expect(formatTimeZone(timeZone, instant)).toBe(expectedLabel);
 });
 
