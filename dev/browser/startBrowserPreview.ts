@@ -6,6 +6,7 @@ import { bindEscapeToBackButton } from "./backButton";
 import { loadCanvasKit } from "./canvasKit";
 import { createBrowserCoachingServices } from "./coaching/browserCoachingServices";
 import { createBrowserContentServices } from "./content/browserContentServices";
+import { preserveCoveredScreenLayout } from "./coveredScreens";
 import { loadFonts } from "./fonts";
 
 async function copySharedText(message: string): Promise<void> {
@@ -16,6 +17,7 @@ async function copySharedText(message: string): Promise<void> {
 export async function startBrowserPreview(): Promise<void> {
     await Promise.all([loadCanvasKit(), loadFonts()]);
     bindEscapeToBackButton();
+    preserveCoveredScreenLayout();
     document.documentElement.style.colorScheme = "dark";
 
     registerApp({

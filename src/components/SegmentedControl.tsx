@@ -10,7 +10,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Sin
         <View
             role="radiogroup"
             aria-label={label}
-            className="flex-row rounded-control border border-hairline bg-surface"
+            className="flex-row rounded-control border border-divider bg-surface"
         >
             {options.map((option) => {
                 const isSelected = option.value === value;

@@ -60,7 +60,7 @@ export function SheetPanel({ title, closeLabel = "Done", onClose, children }: Sh
                     onAccessibilityEscape={onClose}
                     className={mergeClasses(
                         "shrink overflow-hidden rounded-t-3xl bg-surface",
-                        isTablet && "mb-8 rounded-3xl border border-hairline",
+                        isTablet && "mb-8 rounded-3xl border border-divider",
                     )}
                     style={{ paddingBottom: isTablet ? 0 : insets.bottom }}
                 >

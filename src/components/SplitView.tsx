@@ -21,7 +21,7 @@ export function SplitView({ detail, children }: SplitViewProps): ReactElement {
         <View className="flex-1 flex-row">
             <View style={{ width: detail ? listWidth : "100%" }}>{children}</View>
             {detail && (
-                <View className="mt-1 mr-4 mb-3 flex-1 overflow-hidden rounded-card border border-hairline">
+                <View className="mt-1 mr-4 mb-3 flex-1 overflow-hidden rounded-card border border-divider">
                     {detail}
                 </View>
             )}

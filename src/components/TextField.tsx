@@ -33,7 +33,7 @@ export function TextField({ label, hint, errorMessage, className, ...props }: Te
                 textAlignVertical={props.multiline ? "top" : "center"}
                 className={mergeClasses(
                     "min-h-12 rounded-control border bg-raised px-3.5 py-3 font-sans text-[16px] text-foreground outline-none",
-                    errorMessage ? "border-danger focus:border-danger" : "border-hairline focus:border-accent",
+                    errorMessage ? "border-danger focus:border-danger" : "border-divider focus:border-accent",
                     props.multiline && "min-h-28",
                     className,
                 )}

@@ -4,7 +4,8 @@ export const COLORS = {
     raised: "#212224",
     control: "#2c2d30",
     track: "#3f4044",
-    hairline: "#252730",
+    // Not "hairline": on iOS and Android, NativeWind defines border-hairline as a width on all four sides.
+    divider: "#252730",
     foreground: "#ffffff",
     muted: "#aaaaaa",
     subtle: "#8e8e93",

@@ -37,7 +37,7 @@ export function DetailScreen({ title, actions, children, ...backdropProps }: Det
         <View className="flex-1 bg-canvas">
             <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10" style={contentInsets}>
                 <Animated.View style={[{ position: "absolute", inset: 0 }, headerStyle]}>
-                    <View aria-hidden className="flex-1 border-hairline border-b bg-canvas" style={contentInsets}>
+                    <View aria-hidden className="flex-1 border-divider border-b bg-canvas" style={contentInsets}>
                         <View className="flex-1 justify-center px-[72px]">
                             <Text variant="lead" numberOfLines={1} className="text-center font-semibold">
                                 {title}

@@ -31,7 +31,7 @@ export function MessageRow({ message, isSelected, onSelect }: MessageRowProps): 
             <View
                 className={mergeClasses(
                     "flex-1 gap-px border-b py-3",
-                    isSelected ? "border-transparent" : "border-hairline",
+                    isSelected ? "border-transparent" : "border-divider",
                 )}
             >
                 <View className="flex-row items-center justify-between gap-3">

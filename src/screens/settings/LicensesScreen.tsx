@@ -24,7 +24,7 @@ export function LicensesScreen(): ReactElement {
                         title={licensedPackage.id}
                         subtitle={licensedPackage.license}
                         trailing={<Icon name="chevron-forward" size={16} color={COLORS.subtle} />}
-                        className="mx-auto w-full max-w-[648px] border-hairline border-b"
+                        className="mx-auto w-full max-w-[648px] border-divider border-b"
                         onPress={() => setOpenPackage(licensedPackage)}
                     />
                 )}

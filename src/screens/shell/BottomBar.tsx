@@ -30,7 +30,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
             {(!isLandscape || isBooking) && <NowPlayingStrip className="mx-2 my-1.5" />}
             {!isBooking && (
                 <View
-                    className="flex-row items-center border-hairline border-t"
+                    className="flex-row items-center border-divider border-t"
                     style={{ paddingLeft: insets.left, paddingRight: insets.right }}
                 >
                     <View role="tablist" className="flex-1 flex-row">

@@ -41,7 +41,7 @@ export function Sidebar({ state, navigation, insets }: BottomTabBarProps): React
 
     return (
         <View
-            className="border-hairline border-r bg-surface"
+            className="border-divider border-r bg-surface"
             style={{
                 width: sidebarWidth + insets.left,
                 paddingLeft: insets.left,

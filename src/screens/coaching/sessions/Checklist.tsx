@@ -31,7 +31,7 @@ export function Checklist({ session }: { session: Session }): ReactElement {
                     aria-checked={done}
                     className={mergeClasses(
                         "flex-row items-center gap-2.5 py-2",
-                        index > 0 && "border-hairline border-t",
+                        index > 0 && "border-divider border-t",
                     )}
                     onPress={() => changeChecklistItem({ sessionId: session.id, index, done: !done })}
                 >

@@ -11,7 +11,7 @@ export function PulseTempoStepper(): ReactElement {
     const bpm = Math.round(useValue(heardPulseBpm$));
 
     return (
-        <View className="flex-row items-center gap-2 border-hairline border-t pt-3">
+        <View className="flex-row items-center gap-2 border-divider border-t pt-3">
             <Text className="flex-1 font-medium">Pulse tempo</Text>
             <IconButton icon="remove" label="Slower pulse" onPress={() => setHeardPulseBpm(bpm - STEP_BPM)} />
             <Text isTabular className="min-w-20 text-center">

@@ -36,7 +36,7 @@ export function HarmonicList(): ReactElement {
                             key={harmonicNumber}
                             label={`Harmonic ${harmonicNumber}, ${formatSpokenName(noteName)}, ${formatHz(frequencyHz)} Hz`}
                             className={mergeClasses(
-                                "flex-row flex-wrap content-center items-center gap-x-2 border-hairline",
+                                "flex-row flex-wrap content-center items-center gap-x-2 border-divider",
                                 rowIndex > 0 && "border-t",
                                 isTablet && "min-h-[53px]",
                             )}

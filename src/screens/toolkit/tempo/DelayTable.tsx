@@ -38,7 +38,7 @@ export function DelayTable(): ReactElement {
         >
             <Card className={mergeClasses("py-0", isCompact ? "px-2" : "px-3")}>
                 {!hasLargeText && (
-                    <View aria-hidden className="flex-row border-hairline border-b py-2.5 pl-9">
+                    <View aria-hidden className="flex-row border-divider border-b py-2.5 pl-9">
                         {NOTE_MODIFIERS.map((modifier) => (
                             <Text key={modifier} variant="label" className="flex-1 text-right">
                                 {modifier}
@@ -49,7 +49,7 @@ export function DelayTable(): ReactElement {
                 {NOTE_DIVISIONS.map((division, rowIndex) => (
                     <View
                         key={division}
-                        className={mergeClasses("flex-row items-center border-hairline", rowIndex > 0 && "border-t")}
+                        className={mergeClasses("flex-row items-center border-divider", rowIndex > 0 && "border-t")}
                     >
                         <Text aria-hidden className="min-w-9 font-semibold text-muted">
                             1/{division}
