@@ -1,6 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import { useIsFocused } from "expo-router";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { Touchable } from "@/components/Touchable";
 import { VideoPoster, type VideoPosterProps } from "@/screens/videos/VideoPoster";
@@ -17,6 +17,15 @@ export function VideoStage({ video, isAvailable }: VideoPosterProps): ReactEleme
     const playerRef = useRef<VideoPlayerHandle>(null);
     const isStarted = useValue(() => startedVideoId$.get() === video.id);
     const isFocused = useIsFocused();
+    // Set once per start: a new source, such as a finished download, would restart the video.
+    const [playerUri, setPlayerUri] = useState<string | null>(null);
+
+    // A covered screen can show the same video, and must not start a second player.
+    if (isStarted && isFocused && playerUri === null) {
+        setPlayerUri(resolveMediaUrl(video.url));
+    } else if (!isStarted && playerUri !== null) {
+        setPlayerUri(null);
+    }
 
     useEffect(() => () => endVideo(video.id), [video.id]);
     useEffect(() => {
@@ -38,15 +47,10 @@ export function VideoStage({ video, isAvailable }: VideoPosterProps): ReactEleme
         presentToast({ tone: "error", message: "Couldn’t play the video. Check your connection and try again." });
     };
 
-    if (isStarted) {
+    if (playerUri !== null) {
         return (
             <View className="aspect-video w-full overflow-hidden rounded-control bg-black">
-                <VideoPlayer
-                    ref={playerRef}
-                    uri={resolveMediaUrl(video.url)}
-                    onPlay={handlePlay}
-                    onError={handleError}
-                />
+                <VideoPlayer ref={playerRef} uri={playerUri} onPlay={handlePlay} onError={handleError} />
             </View>
         );
     }

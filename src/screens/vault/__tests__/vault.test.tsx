@@ -76,6 +76,15 @@ test("a downloaded video plays in the app offline", async () => {
     expect(screen.getByTestId("video-player")).toHaveTextContent(/^playing file:.*drone\.mp4$/);
 });
 
+test("a streaming video keeps its source when its download ends", async () => {
+    await renderVaultItem(createVaultItem({ title: "A drone", file: createVaultFile("drone.mp4", "video/mp4") }));
+    await pressControl("Play A drone");
+
+    await pressControl("Download · 1 KB");
+
+    expect(screen.getByTestId("video-player")).toHaveTextContent(/^playing https:.*drone\.mp4$/);
+});
+
 test("a soundscape preset loads into the soundscape", async () => {
     const presetLink = createPresetLink("Four in the Morning", DEFAULT_PRESET.mix);
     await renderVaultItem(createVaultItem({ type: "preset", file: null, presetLink }));

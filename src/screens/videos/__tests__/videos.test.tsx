@@ -49,6 +49,16 @@ test("the next video replaces the one that is playing", async () => {
     );
 });
 
+test("a video that is opened again plays only on the top screen", async () => {
+    await renderContent("/learn", { videos: [createVideo(), createVideo({ title: "Live" })] });
+    await pressControl(/^Pads that never sit still/);
+    await pressControl(/^Live/);
+
+    await pressControl(/^Pads that never sit still/);
+
+    expect(screen.getAllByTestId("video-player", { includeHiddenElements: true })).toHaveLength(1);
+});
+
 test("a video pauses when another tab opens", async () => {
     await openVideoFromLearn();
 
