@@ -1,7 +1,7 @@
 import type { MessageTopic } from "@/api/generated";
 import { type LocalNotifications, type PushGateway, presentSubscribedMessages } from "@/services/content/pushGateway";
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
     /** Every call in order. null stands for unregister. */
     registrations: ({ token: string; topics: MessageTopic[] } | null)[];
 }

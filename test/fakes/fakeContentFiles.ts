@@ -60,7 +60,7 @@ export function createFakeContentFiles() {
         shareFile: async ({ path }) => {
             sharedPaths.push(path);
         },
-        getFreeByteCount: () => 10e9,
+        getAvailableByteCount: () => 10e9,
     };
 
     return {

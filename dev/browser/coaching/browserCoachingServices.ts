@@ -2,6 +2,7 @@ import type { Day } from "date-fns";
 import type { CalendarEvent, CoachingServices, DeviceTimeSettings } from "@/services/coaching/coachingServices";
 import { expoNetworkMonitor } from "@/services/coaching/expoNetworkMonitor";
 import { encodeICalendar, ICALENDAR_FILE_NAME, ICALENDAR_MIME_TYPE } from "@/services/coaching/icalendar";
+import { downloadUrl } from "../downloadUrl";
 
 const DEVICE_ID_KEY = "deviceId";
 
@@ -13,8 +14,8 @@ function getBrowserTimeSettings(): DeviceTimeSettings {
 }
 
 async function downloadCalendarEvent(event: CalendarEvent): Promise<void> {
-    const href = `data:${ICALENDAR_MIME_TYPE},${encodeURIComponent(encodeICalendar(event))}`;
-    Object.assign(document.createElement("a"), { href, download: ICALENDAR_FILE_NAME }).click();
+    const url = `data:${ICALENDAR_MIME_TYPE},${encodeURIComponent(encodeICalendar(event))}`;
+    downloadUrl(url, ICALENDAR_FILE_NAME);
 }
 
 export function createBrowserCoachingServices(): CoachingServices {

@@ -1,5 +1,6 @@
 import axios from "axios";
 import type { ContentFiles, StoredFile } from "@/services/content/contentFiles";
+import { downloadUrl } from "../downloadUrl";
 import { openDatabase } from "../indexedDb";
 
 const STORE = "files";
@@ -52,9 +53,7 @@ export function createBrowserContentFiles(): ContentFiles {
             return Promise.all(paths.map(String).map(describeFile));
         },
         deletePath,
-        shareFile: async ({ path, uri }) => {
-            Object.assign(document.createElement("a"), { href: uri, download: path.split("/").at(-1) }).click();
-        },
-        getFreeByteCount: () => Number.POSITIVE_INFINITY,
+        shareFile: async ({ path, uri }) => downloadUrl(uri, path),
+        getAvailableByteCount: () => Number.POSITIVE_INFINITY,
     };
 }

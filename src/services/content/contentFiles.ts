@@ -27,5 +27,5 @@ export interface ContentFiles {
     deletePath: (path: string) => Promise<void>;
     /** Offers the file to the apps that can open it. */
     shareFile: (file: StoredFile, mimeType: string) => Promise<void>;
-    getFreeByteCount: () => number;
+    getAvailableByteCount: () => number;
 }

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import type { ContentFiles, DownloadOptions, StoredFile } from "@/services/content/contentFiles";
+import { listDirectoryFiles } from "@/services/listDirectoryFiles";
 
 // Under the document directory, because the system may empty the cache directory while the user is offline.
 const ROOT_DIRECTORY = "content";
@@ -21,13 +22,6 @@ function prepareFile(path: string): File {
 
 function describeFile(file: File, path: string): StoredFile {
     return { path, uri: file.uri, byteCount: file.size };
-}
-
-function listDirectory(directory: Directory, path: string): StoredFile[] {
-    return (directory.exists ? directory.list() : []).flatMap((entry) => {
-        const entryPath = `${path}/${entry.name}`;
-        return entry instanceof Directory ? listDirectory(entry, entryPath) : describeFile(entry, entryPath);
-    });
 }
 
 async function downloadFile(url: string, path: string, options: DownloadOptions): Promise<StoredFile> {
@@ -52,8 +46,9 @@ export const deviceContentFiles: ContentFiles = {
         await getFile(sourcePath).move(prepareFile(destinationPath), { overwrite: true });
         return describeFile(getFile(destinationPath), destinationPath);
     },
-    listFiles: async (directory) => listDirectory(getDirectory(directory), directory),
+    listFiles: async (directory) =>
+        listDirectoryFiles(getDirectory(directory), directory).map(({ file, path }) => describeFile(file, path)),
     deletePath: async (path) => [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete(),
     shareFile: ({ uri }, mimeType) => shareAsync(uri, { mimeType }),
-    getFreeByteCount: () => Paths.availableDiskSpace,
+    getAvailableByteCount: () => Paths.availableDiskSpace,
 };

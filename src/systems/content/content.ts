@@ -10,7 +10,7 @@ import type {
 } from "@/api/generated";
 
 /** Each collection is one response of the server, with the revision that it had. */
-export interface Collections {
+interface Collections {
     settings: AppSettings;
     releases: ReleaseCollection;
     /** The newest page only. */

@@ -6,7 +6,7 @@ import { openRoute } from "@/utils/navigation";
 /** Plays the preset of a release or a vault item, and shows it on the Soundscape screen. */
 export function playPresetLink(link: string): void {
     if (loadLinkedPreset(parsePresetLink(link))) {
-        void playSoundscape();
+        playSoundscape();
         openRoute("/soundscape");
     }
 }

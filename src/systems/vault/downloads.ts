@@ -62,7 +62,7 @@ export async function startDownload(file: VaultFile): Promise<void> {
     if (abortControllers.has(mediaId)) {
         return;
     }
-    if (file.sizeBytes > getServices().contentFiles.getFreeByteCount()) {
+    if (file.sizeBytes > getServices().contentFiles.getAvailableByteCount()) {
         const message = `Not enough storage. ${file.fileName} needs ${formatByteCount(file.sizeBytes)}.`;
         presentToast({ tone: "error", message });
         return;

@@ -92,7 +92,7 @@ test("a launch deletes the partial file of a process that was killed", async () 
 });
 
 test("a file larger than the free storage is refused with its size", async () => {
-    fakeServices.contentFiles.getFreeByteCount = () => 999;
+    fakeServices.contentFiles.getAvailableByteCount = () => 999;
 
     await startDownload(file);
 
