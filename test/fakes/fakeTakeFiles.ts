@@ -1,5 +1,5 @@
 import type { WritableFile } from "@/audio/wav/wavWriter";
-import type { StoredFile } from "@/services/audio/audioServices";
+import type { TakeFile } from "@/services/audio/audioServices";
 
 /** An in-memory file system. A file is its writes by offset, so appending copies nothing. */
 export function createFakeTakeFiles() {
@@ -28,7 +28,7 @@ export function createFakeTakeFiles() {
         readFile,
         getPaths: () => [...files.keys()],
 
-        listFiles: async (): Promise<StoredFile[]> =>
+        listFiles: async (): Promise<TakeFile[]> =>
             [...files.keys()].map((path) => ({ path, byteCount: readFile(path).length, modifiedAt: Date.now() })),
 
         openFile(path: string): WritableFile {

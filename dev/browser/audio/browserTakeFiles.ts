@@ -1,4 +1,5 @@
 import type { TakeFiles } from "@/services/audio/audioServices";
+import { downloadUrl } from "../downloadUrl";
 import { openDatabase } from "../indexedDb";
 
 const FILE_STORE = "files";
@@ -77,11 +78,6 @@ export function createBrowserTakeFiles(): TakeFiles {
             return availableByteCount;
         },
 
-        async shareFile(path) {
-            const link = document.createElement("a");
-            link.href = await getUri(path);
-            link.download = path.slice(path.lastIndexOf("/") + 1);
-            link.click();
-        },
+        shareFile: async (path) => downloadUrl(await getUri(path), path),
     };
 }

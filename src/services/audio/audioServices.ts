@@ -63,7 +63,7 @@ export interface MediaPlayer {
     release(): void;
 }
 
-export interface StoredFile {
+export interface TakeFile {
     path: string;
     byteCount: number;
     /** Milliseconds since the epoch. */
@@ -73,7 +73,7 @@ export interface StoredFile {
 /** Paths are relative to the document directory, whose location changes when iOS updates the app. */
 export interface TakeFiles {
     /** Lists the files in the subdirectories of directoryPath. */
-    listFiles(directoryPath: string): Promise<StoredFile[]>;
+    listFiles(directoryPath: string): Promise<TakeFile[]>;
     /** Creates the file and its directories if they are missing, and keeps existing content. */
     openFile(path: string): WritableFile;
     readBytes(path: string, offset: number, byteCount: number): Promise<Uint8Array>;

@@ -1,23 +1,19 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import type { StoredFile, TakeFiles } from "@/services/audio/audioServices";
+import type { TakeFiles } from "@/services/audio/audioServices";
+import { listDirectoryFiles } from "@/services/listDirectoryFiles";
 
 function getFile(path: string): File {
     return new File(Paths.document, path);
 }
 
-function listFilesRecursively(directoryPath: string): StoredFile[] {
-    const directory = new Directory(Paths.document, directoryPath);
-    return (directory.exists ? directory.list() : []).flatMap((entry) => {
-        const path = `${directoryPath}/${entry.name}`;
-        return entry instanceof File
-            ? [{ path, byteCount: entry.size, modifiedAt: entry.lastModified ?? Date.now() }]
-            : listFilesRecursively(path);
-    });
-}
-
 export const deviceTakeFiles: TakeFiles = {
-    listFiles: async (directoryPath) => listFilesRecursively(directoryPath),
+    listFiles: async (directoryPath) =>
+        listDirectoryFiles(new Directory(Paths.document, directoryPath), directoryPath).map(({ file, path }) => ({
+            path,
+            byteCount: file.size,
+            modifiedAt: file.lastModified ?? Date.now(),
+        })),
 
     openFile(path) {
         const file = getFile(path);

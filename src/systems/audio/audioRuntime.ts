@@ -101,7 +101,7 @@ function handleStartFailure(error: unknown): void {
     console.warn("Audio output failed to start", error);
     if (acquiredSources.size > 0) {
         void stopAllSources();
-        presentToast({ tone: "error", message: "Couldn't start the sound. End any call and try again." });
+        presentToast({ tone: "error", message: "Couldn’t start the sound. End any call and try again." });
     }
 }
 

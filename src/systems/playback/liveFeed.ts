@@ -4,7 +4,7 @@ import type { ControlValues } from "@/audio/soundscape/mix";
 import { isInForeground$ } from "@/systems/connection/connection";
 import type { Disposer } from "@/utils/disposers";
 
-export interface UpcomingNote extends Omit<SoundscapeNote, "startTime"> {
+interface UpcomingNote extends Omit<SoundscapeNote, "startTime"> {
     /** Time until the note sounds, below one second. */
     delaySec: number;
 }

@@ -10,13 +10,13 @@ import { recording$ } from "@/systems/takes/recording";
 import { combineDisposers, type Disposer } from "@/utils/disposers";
 
 /** A take or a track preview. */
-export interface MediaItem extends MediaSource {
+interface MediaItem extends MediaSource {
     id: string;
     /** The screen that the now-playing strip opens. */
     href: Href;
 }
 
-export type MediaStatus = "stopped" | "loading" | "playing" | "paused" | "failed";
+type MediaStatus = "stopped" | "loading" | "playing" | "paused" | "failed";
 
 interface MediaState {
     /** null while stopped. */
@@ -80,7 +80,7 @@ function handlePlayerEvent(event: MediaPlayerEvent): void {
         case "failed":
             releasePlayer();
             media$.status.set("failed");
-            presentToast({ tone: "error", message: `Couldn't play “${media$.item.title.peek()}”. Try again.` });
+            presentToast({ tone: "error", message: `Couldn’t play “${media$.item.title.peek()}”. Try again.` });
             break;
     }
 }

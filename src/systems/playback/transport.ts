@@ -12,7 +12,7 @@ import { combineDisposers, type Disposer } from "@/utils/disposers";
 /** AudioParam drops events beyond 64, so slider writes are throttled to 30 Hz. The next tick applies the last one. */
 const MIN_MIX_UPDATE_INTERVAL_SEC = 1 / 30;
 
-export type PlaybackStatus = "stopped" | "starting" | "playing" | "paused";
+type PlaybackStatus = "stopped" | "starting" | "playing" | "paused";
 
 interface Player {
     connection: AudioConnection;

@@ -6,7 +6,7 @@ import {
     getWavByteCount,
     getWavFrameCount,
 } from "@/audio/wav/wavFormat";
-import type { StoredFile } from "@/services/audio/audioServices";
+import type { TakeFile } from "@/services/audio/audioServices";
 import { getServices } from "@/services/services";
 import { presentToast } from "@/systems/overlays/toast";
 import { VIEW_TAKES_ACTION } from "@/systems/takes/recordingNotices";
@@ -24,7 +24,7 @@ async function readPeaks(path: string, frameCount: number): Promise<number[]> {
     return createWaveformPeaks(windowPeaks);
 }
 
-async function recoverFile({ path, byteCount, modifiedAt }: StoredFile): Promise<void> {
+async function recoverFile({ path, byteCount, modifiedAt }: TakeFile): Promise<void> {
     const { takeFiles } = getServices();
     const identity = parseTakePath(path);
     const frameCount = getWavFrameCount(byteCount);

@@ -55,7 +55,7 @@ export function renameTake(take: Take, name: string): void {
         }
         storeTake({ ...take, name, path });
     } catch {
-        presentToast({ tone: "error", message: "Couldn't rename the take. Try another name." });
+        presentToast({ tone: "error", message: "Couldn’t rename the take. Try another name." });
     }
 }
 
@@ -63,14 +63,14 @@ export async function shareTake(take: Take): Promise<void> {
     try {
         await getServices().takeFiles.shareFile(take.path);
     } catch {
-        presentToast({ tone: "error", message: "Couldn't share the take. Try again." });
+        presentToast({ tone: "error", message: "Couldn’t share the take. Try again." });
     }
 }
 
 export async function confirmAndDeleteTake(take: Take): Promise<void> {
     const isConfirmed = await requestConfirmation({
         title: `Delete “${take.name}”?`,
-        message: "The recording is removed from this device. This can't be undone.",
+        message: "The recording is removed from this device. This can’t be undone.",
         confirmLabel: "Delete take",
         isDestructive: true,
     });
@@ -82,6 +82,6 @@ export async function confirmAndDeleteTake(take: Take): Promise<void> {
         getServices().takeFiles.deleteFile(take.path);
         removeTake(take.id);
     } catch {
-        presentToast({ tone: "error", message: "Couldn't delete the take. Try again." });
+        presentToast({ tone: "error", message: "Couldn’t delete the take. Try again." });
     }
 }

@@ -148,7 +148,7 @@ describe.each([
         const source = await startSource();
 
         expect(source.onStop).toHaveBeenCalledTimes(1);
-        expect(toast$.peek().message).toMatch(/Couldn't start the sound/);
+        expect(toast$.peek().message).toMatch(/Couldn’t start the sound/);
     });
 
     test("the runtime returns to idle", async () => {

@@ -71,7 +71,7 @@ describe("a queue", () => {
         fakeServices.mediaPlayer.emit({ type: "failed" });
 
         expect(getMediaStatus("first")).toBe("failed");
-        expect(toast$.peek().message).toBe("Couldn't play “first”. Try again.");
+        expect(toast$.peek().message).toBe("Couldn’t play “first”. Try again.");
     });
 
     test("stops when the soundscape starts", () => {

@@ -124,7 +124,7 @@ test("at exactly 60 minutes only the recording ends, with a notice", async () =>
 
 describe.each([
     ["under 200 MB free", { availableByteCount: 199_999_999 }, /less than 200 MB is free/],
-    ["with a write error", { isReadOnly: true }, /couldn't write to storage/],
+    ["with a write error", { isReadOnly: true }, /couldn’t write to storage/],
 ])("%s", (_condition, fileSystemState, expectedMessage) => {
     async function failWhileRecording() {
         startRecording();

@@ -42,7 +42,7 @@ test("a failed rename keeps the take and shows a message", () => {
     renameTake(take, "Intro bed");
 
     expect(takes$.peek()).toEqual([take]);
-    expect(toast$.peek().message).toMatch(/Couldn't rename/);
+    expect(toast$.peek().message).toMatch(/Couldn’t rename/);
 });
 
 test("a failed share shows a message", async () => {
@@ -50,7 +50,7 @@ test("a failed share shows a message", async () => {
 
     await shareTake(take);
 
-    expect(toast$.peek().message).toMatch(/Couldn't share/);
+    expect(toast$.peek().message).toMatch(/Couldn’t share/);
 });
 
 test("a take streams from its file", async () => {
@@ -88,5 +88,5 @@ test("a failed deletion keeps the take and shows a message", async () => {
     await deleteTake(true);
 
     expect(takes$.peek()).toEqual([take]);
-    expect(toast$.peek().message).toMatch(/Couldn't delete/);
+    expect(toast$.peek().message).toMatch(/Couldn’t delete/);
 });
