@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 
 /** Uses no navigator, so it can also replace the root layout. */
-export function ErrorMessage({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorMessage({ retry }: Pick<ErrorBoundaryProps, "retry">): ReactElement {
     return (
         <View className="grow bg-canvas">
             <EmptyState

@@ -9,6 +9,8 @@ interface PersistedStateOptions<Value> extends StoredFormat<Value> {
 }
 
 export const isPersistedStateLoaded$ = observable(false);
+/** The app cannot start from initial values instead, because its first write would replace the stored ones. */
+export const hasStorageReadFailed$ = observable(false);
 
 let storedJsonByKey = new Map<string, string | null>();
 const restoreCallbacks: (() => void)[] = [];
@@ -16,7 +18,12 @@ let isRestoring = false;
 
 /** Reads all of storage once, so that state declared in a lazily loaded module is restored synchronously. */
 export async function loadPersistedState(): Promise<void> {
-    storedJsonByKey = new Map(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    try {
+        storedJsonByKey = new Map(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    } catch {
+        hasStorageReadFailed$.set(true);
+        return;
+    }
     isRestoring = true;
     batch(() => {
         for (const restoreState of restoreCallbacks) {
@@ -29,7 +36,7 @@ export async function loadPersistedState(): Promise<void> {
 
 function writeItem(key: string, json: string): void {
     AsyncStorage.setItem(key, json).catch(() => {
-        presentToast({ tone: "error", message: "Couldn't save your changes. Free up some storage." });
+        presentToast({ tone: "error", message: "Couldn’t save your changes. Free up some storage." });
     });
 }
 

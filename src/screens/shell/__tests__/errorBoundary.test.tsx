@@ -1,7 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { pressControl, renderContent } from "@test/content/renderContent";
 import { screen } from "@testing-library/react-native";
 import { BottomBar } from "@/screens/shell/BottomBar";
 import { TakesScreen } from "@/screens/takes/TakesScreen";
+import { soundscape$ } from "@/systems/soundscape/soundscape";
+import { isPersistedStateLoaded$, loadPersistedState } from "@/systems/storage/persistedState";
 
 jest.mock("@/screens/shell/BottomBar", () => ({ BottomBar: jest.fn() }));
 jest.mock("@/screens/takes/TakesScreen", () => ({ TakesScreen: jest.fn() }));
@@ -42,4 +45,17 @@ test.each([
     await pressControl("Try again");
 
     expect(screen.getByRole("heading", { name: "Takes" })).toBeOnTheScreen();
+});
+
+test("Try again opens the stored data after storage could not be read at launch", async () => {
+    soundscape$.name.set("Stored mix");
+    isPersistedStateLoaded$.set(false);
+    soundscape$.name.set("Initial mix");
+    AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error("The database is locked"));
+    await loadPersistedState();
+    await renderContent("/");
+
+    await pressControl("Try again");
+
+    expect(screen.getByText("Stored mix")).toBeOnTheScreen();
 });
