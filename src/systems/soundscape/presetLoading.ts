@@ -1,9 +1,11 @@
+import { getStringAsync } from "expo-clipboard";
 import isEqual from "fast-deep-equal";
 import { BUILT_IN_PRESETS } from "@/audio/soundscape/presets";
 import { randomizeMix } from "@/audio/soundscape/randomizeMix";
 import { formatKeyName } from "@/music/spelling";
 import { presentToast } from "@/systems/overlays/toast";
 import { type Preset, presetSchema } from "@/systems/soundscape/preset";
+import { parsePresetLink } from "@/systems/soundscape/presetLink";
 import { savedPresets$ } from "@/systems/soundscape/savedPresets";
 import { soundscape$ } from "@/systems/soundscape/soundscape";
 import { createSeededRandom } from "@/utils/random";
@@ -43,6 +45,16 @@ export function loadLinkedPreset(preset: Preset | null): boolean {
         presentToast({ tone: "error", message: "That preset link is damaged or incomplete." });
     }
     return preset !== null;
+}
+
+export async function loadPresetFromClipboard(): Promise<void> {
+    // iOS also returns empty text when the user declines its paste prompt.
+    const text = await getStringAsync().catch(() => "");
+    if (text === "") {
+        presentToast({ tone: "error", message: "Nothing to paste. Copy a preset link, and allow pasting if asked." });
+    } else {
+        loadLinkedPreset(parsePresetLink(text));
+    }
 }
 
 export function randomizeSoundscape(): void {

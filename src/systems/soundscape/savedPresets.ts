@@ -40,7 +40,7 @@ export function renamePreset(id: string, name: string): void {
 export async function deletePreset({ id, name }: SavedPreset): Promise<void> {
     const isConfirmed = await requestConfirmation({
         title: `Delete “${name}”?`,
-        message: "This can't be undone. Links you have shared keep working.",
+        message: "This can’t be undone. Links you have shared keep working.",
         confirmLabel: "Delete preset",
         isDestructive: true,
     });

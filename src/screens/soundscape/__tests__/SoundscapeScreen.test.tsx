@@ -1,19 +1,22 @@
 import { PHONE_WINDOW, renderApp, TABLET_WINDOW } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { getStringAsync } from "expo-clipboard";
 import { BUILT_IN_PRESETS, DEFAULT_PRESET } from "@/audio/soundscape/presets";
 import { createPresetLink } from "@/systems/soundscape/presetLink";
 import { savedPresets$ } from "@/systems/soundscape/savedPresets";
 import { soundscape$ } from "@/systems/soundscape/soundscape";
 import { loadPersistedState } from "@/systems/storage/persistedState";
 
-function pressControl(role, name) {
+jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
+
+function pressControl(name, role = "button") {
     fireEvent.press(screen.getByRole(role, { name }));
 }
 
 function savePresetAs(name) {
-    pressControl("button", "Save as preset");
+    pressControl("Save as preset");
     fireEvent.changeText(screen.getByLabelText("Name"), name);
-    pressControl("button", "Save");
+    pressControl("Save");
 }
 
 test.each([
@@ -39,9 +42,9 @@ test("launch restores the last mix without playing", async () => {
 test("the key sheet sets the root and the scale", async () => {
     await renderApp("/soundscape");
 
-    pressControl("button", "Key: D Dorian");
-    pressControl("radio", "F");
-    pressControl("radio", "Lydian");
+    pressControl("Key: D Dorian");
+    pressControl("F", "radio");
+    pressControl("Lydian", "radio");
 
     expect(soundscape$.mix.get()).toMatchObject({ root: 5, scale: "lydian" });
 });
@@ -76,4 +79,24 @@ test("a damaged link shows a message and changes nothing", async () => {
 
     expect(screen.getByText("That preset link is damaged or incomplete.")).toBeOnTheScreen();
     expect(soundscape$.mix.get()).toEqual(DEFAULT_PRESET.mix);
+});
+
+test("a pasted link loads its preset", async () => {
+    getStringAsync.mockResolvedValueOnce(createPresetLink("Shared rain", DEFAULT_PRESET.mix));
+    await renderApp("/soundscape");
+    pressControl("Presets", "radio");
+
+    pressControl("Paste a link");
+
+    expect(await screen.findByRole("button", { name: "Preset: Shared rain" })).toBeOnTheScreen();
+});
+
+test("an unreadable clipboard says what to do", async () => {
+    getStringAsync.mockRejectedValueOnce(new Error("Clipboard permission denied"));
+    await renderApp("/soundscape");
+    pressControl("Presets", "radio");
+
+    pressControl("Paste a link");
+
+    expect(await screen.findByText(/^Nothing to paste/)).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
 import { useValue } from "@legendapp/state/react";
-import { getStringAsync } from "expo-clipboard";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Chip } from "@/components/Chip";
@@ -8,14 +7,9 @@ import { Text } from "@/components/Text";
 import { formatKeyName } from "@/music/spelling";
 import { PresetRow } from "@/screens/soundscape/presets/PresetRow";
 import { SavedPresetSheet } from "@/screens/soundscape/presets/SavedPresetSheet";
-import { parsePresetLink } from "@/systems/soundscape/presetLink";
-import { loadLinkedPreset } from "@/systems/soundscape/presetLoading";
+import { loadPresetFromClipboard } from "@/systems/soundscape/presetLoading";
 import { type SavedPreset, savedPresets$, sharePreset } from "@/systems/soundscape/savedPresets";
 import { soundscape$ } from "@/systems/soundscape/soundscape";
-
-async function loadPresetFromClipboard(): Promise<void> {
-    loadLinkedPreset(parsePresetLink(await getStringAsync()));
-}
 
 export function SavedPresetList(): ReactElement {
     const savedPresets = useValue(savedPresets$);
