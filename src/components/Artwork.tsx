@@ -1,19 +1,17 @@
 import { Image, type ImageProps } from "expo-image";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon, type IconName } from "@/components/Icon";
+import { Icon } from "@/components/Icon";
 import { COLORS } from "@/theme/colors";
 import { mergeClasses } from "@/utils/mergeClasses";
 
 interface ArtworkProps {
     source: ImageProps["source"];
-    /** Shows while the image loads, and stays if there is none. */
-    placeholderIcon?: IconName;
     /** Sets the size, and optionally the corner radius. */
     className: string;
 }
 
-export function Artwork({ source, placeholderIcon = "musical-notes-outline", className }: ArtworkProps): ReactElement {
+export function Artwork({ source, className }: ArtworkProps): ReactElement {
     return (
         <View
             aria-hidden
@@ -22,7 +20,7 @@ export function Artwork({ source, placeholderIcon = "musical-notes-outline", cla
                 className,
             )}
         >
-            <Icon name={placeholderIcon} size={22} color={COLORS.subtle} />
+            <Icon name="musical-notes-outline" size={22} color={COLORS.subtle} />
             {source ? (
                 <Image source={source} accessibilityLabel="" transition={150} className="absolute inset-0" />
             ) : null}

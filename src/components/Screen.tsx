@@ -12,19 +12,18 @@ interface ScreenProps {
     isTabRoot?: boolean;
     /** Controls at the header's trailing edge. */
     actions?: ReactNode;
-    onBack?: () => void;
     children: ReactNode;
 }
 
 /** The safe area and header of a screen. Its body is a ScrollBody or a list. */
-export function Screen({ title, isTabRoot, actions, onBack, children }: ScreenProps): ReactElement {
+export function Screen({ title, isTabRoot, actions, children }: ScreenProps): ReactElement {
     const contentInsets = useContentInsets();
     const { isPhoneLandscape } = useLayout();
 
     return (
         <View className="flex-1 bg-canvas" style={contentInsets}>
             <View className={mergeClasses("flex-row items-center gap-2 px-4", isPhoneLandscape ? "pb-1" : "py-2")}>
-                {!isTabRoot && <BackButton onPress={onBack} />}
+                {!isTabRoot && <BackButton />}
                 <Text
                     role="heading"
                     numberOfLines={isTabRoot ? 1 : 2}

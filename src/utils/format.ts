@@ -1,8 +1,8 @@
 const BYTE_UNITS = ["B", "KB", "MB", "GB"];
 
 /** Formats as m:ss, or as h:mm:ss from one hour. */
-export function formatDuration(durationSeconds: number): string {
-    const wholeSeconds = Math.max(0, Math.floor(durationSeconds));
+export function formatDuration(durationSec: number): string {
+    const wholeSeconds = Math.max(0, Math.floor(durationSec));
     const hours = Math.floor(wholeSeconds / 3600);
     const minutes = String(Math.floor(wholeSeconds / 60) % 60);
     const seconds = String(wholeSeconds % 60).padStart(2, "0");

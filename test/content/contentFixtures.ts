@@ -10,7 +10,7 @@ function createId() {
     return `00000000-0000-4000-8000-${String(lastId).padStart(12, "0")}`;
 }
 
-export function createImage(): Image {
+function createImage(): Image {
     const directory = `/media/${createId()}`;
     return {
         smallUrl: `${directory}/small.jpg`,

@@ -6,11 +6,9 @@ import { useLayout } from "@/hooks/useLayout";
 import { CollectionBody, type CollectionBodyProps } from "@/screens/content/CollectionBody";
 import { TilesSkeleton } from "@/screens/content/TilesSkeleton";
 import { refreshContent } from "@/systems/content/refreshContent";
-import { GRID_GAP, PAGE_MARGIN } from "@/theme/spacing";
+import { GRID_LIST_PADDING } from "@/theme/spacing";
 
 const ESTIMATED_CAPTION_HEIGHT = 60;
-// Each tile pads itself by half a gap, because Legend List's columnGap moves the outer columns off the page margin.
-const LIST_PADDING = PAGE_MARGIN - GRID_GAP / 2;
 
 interface TileGridProps<Item> extends Pick<CollectionBodyProps, "collectionName" | "empty" | "offlineReason"> {
     items: Item[];
@@ -41,7 +39,7 @@ export function TileGrid<Item extends { id: string }>({
             <VirtualList
                 data={items}
                 numColumns={columnCount}
-                contentContainerStyle={{ paddingLeft: LIST_PADDING, paddingRight: LIST_PADDING }}
+                contentContainerStyle={{ paddingLeft: GRID_LIST_PADDING, paddingRight: GRID_LIST_PADDING }}
                 estimatedItemSize={contentWidth / columnCount / aspectRatio + ESTIMATED_CAPTION_HEIGHT}
                 renderItem={(item) => <View className="px-1.5 pb-3">{renderTile(item)}</View>}
                 onRefresh={refreshContent}

@@ -14,12 +14,10 @@ import { TakeSheet, type TakeSheetState } from "@/screens/takes/TakeSheet";
 import { media$ } from "@/systems/playback/media";
 import { recording$ } from "@/systems/takes/recording";
 import { getTotalByteCount, takes$ } from "@/systems/takes/takes";
-import { GRID_GAP, PAGE_MARGIN } from "@/theme/spacing";
+import { GRID_LIST_PADDING } from "@/theme/spacing";
 import { formatByteCount } from "@/utils/format";
 
 const MIN_COLUMN_WIDTH = 320;
-/** Each cell carries half a gap on both sides, because Legend List's own column gap shifts the outer edges. */
-const LIST_PADDING = PAGE_MARGIN - GRID_GAP / 2;
 
 export function TakesScreen(): ReactElement {
     const takes = useValue(takes$);
@@ -59,7 +57,7 @@ export function TakesScreen(): ReactElement {
                 <VirtualList
                     data={takes}
                     numColumns={columnCount}
-                    contentContainerStyle={{ paddingLeft: LIST_PADDING, paddingRight: LIST_PADDING }}
+                    contentContainerStyle={{ paddingLeft: GRID_LIST_PADDING, paddingRight: GRID_LIST_PADDING }}
                     ListHeaderComponent={header}
                     renderItem={(take) => (
                         <View className="px-1.5 pb-3">
