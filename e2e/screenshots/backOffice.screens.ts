@@ -85,7 +85,9 @@ test("back office: settings", async ({ page, context, productionServer, captureP
     await saveCoachingSettings(secondPage);
     await secondPage.close();
     await fillFields(page, { Price: "90", "Session link": "call.example.com/studio" });
+    await page.getByLabel("Time zone").selectOption("Europe/Lisbon");
     await submitForm(page, "Save changes");
+    await expect(page.getByRole("alert")).toContainText("Someone else saved changes");
     await capturePage("settings-conflict");
 
     await context.clearCookies();
@@ -153,8 +155,13 @@ test("back office: bookings and applications", async ({ page, request, productio
     await saveForm(page, "Cancel session");
     await capturePage("booking-refund-due");
 
+    // A failed e-mail is not listed while its next attempt runs.
+    await expect(async () => {
+        await openAdminPage(page, "");
+        expect(await page.getByRole("button", { name: "Retry" }).count()).toBe(1);
+    }).toPass();
+    await capturePage("dashboard");
     for (const [name, adminPath] of Object.entries({
-        dashboard: "",
         calendar: `/calendar?date=${paid.slot.startUtc.split("T")[0]}`,
         bookings: "/bookings?filter=all",
         "bookings-no-match": "/bookings?search=zither",

@@ -111,7 +111,7 @@ impl Form {
         self.summary = Some(match error {
             ApiError::InvalidInput { field, message } => {
                 self.field_errors.insert(field, message);
-                format!("Nothing was saved. Check the {} below.", format_count(self.field_errors.len(), "marked field"))
+                format!("Nothing was saved. Check {} below.", format_count(self.field_errors.len(), "marked field"))
             }
             ApiError::RateLimited { retry_after_seconds } => {
                 let minute_count = (retry_after_seconds as usize).div_ceil(60);

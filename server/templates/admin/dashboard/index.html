@@ -25,6 +25,8 @@
 {% if !failed_emails.is_empty() %}{% include "admin/dashboard/failed_emails.html" %}{% endif %}
 
 <div class="dashboard-columns">
+    {{ dashboard::payment_section("Payments to confirm", "unpaid", unpaid_bookings, "warning", "card") }}
+    {{ dashboard::payment_section("Refunds to make", "refund-due", refundable_bookings, "danger", "arrow-undo") }}
     {% call dashboard::section("Next sessions", "/admin/bookings") %}
         {% if upcoming_bookings.is_empty() %}
         {{ dashboard::empty_row("calendar", "No sessions booked", "Confirmed sessions show up here.") }}
@@ -32,8 +34,6 @@
         {{ booking_parts::list(upcoming_bookings, false) }}
         {% endif %}
     {% endcall %}
-    {{ dashboard::payment_section("Payments to confirm", "unpaid", unpaid_bookings, "warning", "card") }}
-    {{ dashboard::payment_section("Refunds to make", "refund-due", refundable_bookings, "danger", "arrow-undo") }}
     {% call dashboard::section("New applications", "/admin/applications") %}
         {% if new_applications.is_empty() %}
         {{ dashboard::empty_row("compass", "Nothing to read", "Mentorship applications show up here.") }}
