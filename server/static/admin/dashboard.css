@@ -5,7 +5,7 @@
         url("ribbons.webp") center -1rem / max(100%, 44rem) var(--artwork-height) no-repeat;
 
     > .hero:first-child {
-        padding-top: calc(var(--artwork-height) - 6rem);
+        padding-top: calc(var(--artwork-height) - 4rem - env(safe-area-inset-top));
     }
 
     > .notice {

@@ -71,7 +71,8 @@
     gap: 2px 4px;
     width: auto;
     max-height: 94dvh;
-    padding: 16px 12px calc(12px + env(safe-area-inset-bottom));
+    padding-block: 16px calc(12px + env(safe-area-inset-bottom));
+    padding-inline: max(12px, env(safe-area-inset-left), env(safe-area-inset-right));
     border: 0;
     border-radius: 24px 24px 0 0;
     background: var(--surface);

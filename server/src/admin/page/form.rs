@@ -111,7 +111,10 @@ impl Form {
         self.summary = Some(match error {
             ApiError::InvalidInput { field, message } => {
                 self.field_errors.insert(field, message);
-                format!("Nothing was saved. Check {} below.", format_count(self.field_errors.len(), "marked field"))
+                match self.field_errors.len() {
+                    1 => "Nothing was saved. Check the marked field below.".to_owned(),
+                    error_count => format!("Nothing was saved. Check the {error_count} marked fields below."),
+                }
             }
             ApiError::RateLimited { retry_after_seconds } => {
                 let minute_count = (retry_after_seconds as usize).div_ceil(60);
