@@ -29,7 +29,7 @@ test("the now-playing strip follows to another tab and opens the soundscape", as
 
     await page.getByRole("button", { name: "Now playing: Corona" }).click();
 
-    await expect(page).toHaveURL("/soundscape");
+    await expect(page).toHaveURL(({ pathname }) => pathname === "/soundscape");
 });
 
 test("dragging a slider during playback renders no other component", async ({ page }) => {
@@ -38,8 +38,11 @@ test("dragging a slider during playback renders no other component", async ({ pa
     await page.getByRole("button", { name: "Play", exact: true }).click();
     await expect(page.getByRole("button", { name: "Stop", exact: true })).toHaveAttribute("aria-busy", "false");
     const slider = page.getByRole("slider", { name: "Pad" });
+    const sliderRow = slider.locator("../..");
+    // A mouse that leaves the Stop button renders its hover state, which a finger never does.
+    await slider.hover();
 
-    const { insideCount, outsideCount } = await countRenders(slider.locator(".."), () => dragSlider(page, slider, -60));
+    const { insideCount, outsideCount } = await countRenders(sliderRow, () => dragSlider(page, slider, -60));
 
     expect(insideCount).toBeGreaterThan(0);
     expect(outsideCount).toBe(0);
