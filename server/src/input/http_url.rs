@@ -6,7 +6,7 @@ use url::{ParseError, Url};
 
 use super::{InvalidValue, Line};
 
-const MAX_LENGTH: usize = 2000;
+pub const MAX_URL_LENGTH: usize = 2000;
 
 /// An http or https URL without credentials. A link typed without a scheme gets https.
 #[derive(Debug, Clone, PartialEq, Eq, Serialize, DeserializeFromStr)]
@@ -22,16 +22,21 @@ impl FromStr for HttpUrl {
     type Err = InvalidValue;
 
     fn from_str(value: &str) -> Result<Self, InvalidValue> {
-        let value: Line<1, MAX_LENGTH> = value.parse()?;
+        let value: Line<1, MAX_URL_LENGTH> = value.parse()?;
         let url = match Url::parse(&value) {
             Err(ParseError::RelativeUrlWithoutBase) => Url::parse(&format!("https://{value}"))
                 .ok()
                 .filter(|url| url.domain().is_some_and(|domain| domain.trim_matches('.').contains('.'))),
             result => result.ok(),
         };
-        url.filter(|url| matches!(url.scheme(), "http" | "https") && !url.authority().contains('@'))
-            .map(Self)
-            .ok_or_else(|| InvalidValue::new("Enter a web link like https://example.com/page."))
+        let url = url
+            .filter(|url| matches!(url.scheme(), "http" | "https") && !url.authority().contains('@'))
+            .ok_or_else(|| InvalidValue::new("Enter a web link like https://example.com/page."))?;
+        // A stored URL is parsed again when it is read, so its percent-encoded form must be within the limit too.
+        if url.as_str().len() > MAX_URL_LENGTH {
+            return Err(InvalidValue::new("This link is too long. Use a shorter one."));
+        }
+        Ok(Self(url))
     }
 }
 

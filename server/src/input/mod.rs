@@ -8,7 +8,7 @@ mod time_zone;
 
 pub use email_address::EmailAddress;
 pub use headers::{DEVICE_ID_HEADER, DeviceId, IdempotencyKey};
-pub use http_url::HttpUrl;
+pub use http_url::{HttpUrl, MAX_URL_LENGTH};
 pub use text::{Line, Text};
 pub use time_zone::TimeZone;
 

@@ -169,3 +169,14 @@ async fn video_with_both_a_file_and_a_link_is_refused() {
 
     ContentForm::open(&app, "videos/new").await.submit(&app, &values).await.assert_contains("not both");
 }
+
+#[tokio::test]
+async fn link_that_is_too_long_once_percent_encoded_is_refused() {
+    let app = TestApp::spawn_back_office().await;
+    let link_url = format!("https://example.com/{}", "音".repeat(250));
+    let values = [("title", "Tokyo"), ("topic", "events"), ("body", "Live in May."), ("link_url", &link_url)];
+
+    let page = ContentForm::open(&app, "messages/new").await.submit(&app, &values).await;
+
+    page.assert_contains("This link is too long.");
+}
