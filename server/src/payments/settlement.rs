@@ -2,7 +2,7 @@ use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{CheckoutStatus, Payment, PaymentStatus, request_refund};
+use super::{CheckoutStatus, Payment, PaymentMethod, PaymentStatus, request_refund};
 use crate::{
     bookings::{self, Booking, BookingStatus, CancellationReason},
     error::{ApiResult, ErrorCode},
@@ -16,11 +16,19 @@ pub async fn mark_paid(state: &AppState, booking_id: Uuid) -> ApiResult<()> {
 
 /// Cancels an unpaid booking. Fails with `PaymentStatusChanged` if it was paid meanwhile.
 pub async fn mark_declined(state: &AppState, booking_id: Uuid) -> ApiResult<()> {
-    apply_status(state, booking_id, CheckoutStatus::Declined).await?;
-    match bookings::get_booking(state, booking_id).await?.payment_status() {
-        Some(PaymentStatus::Declined) => Ok(()),
-        _ => Err(ErrorCode::PaymentStatusChanged.into()),
+    let now = state.clock.now();
+    let mut transaction = state.pool.begin().await?;
+    let booking = bookings::lock_booking(&mut transaction, booking_id, now).await?;
+    let payment = booking.payment.as_ref().ok_or(ErrorCode::NotFound)?;
+    if !matches!(payment.status, PaymentStatus::Pending | PaymentStatus::Declined) {
+        return Err(ErrorCode::PaymentStatusChanged.into());
     }
+    // The student can still complete a checkout, so it stays pending and the poll job refunds an approval.
+    if payment.method == PaymentMethod::Manual {
+        set_payment_status(&mut transaction, &booking, PaymentStatus::Declined).await?;
+    }
+    bookings::cancel_booking(&mut transaction, &booking, CancellationReason::PaymentDeclined, now).await?;
+    Ok(transaction.commit().await?)
 }
 
 /// Applying the same status again changes nothing.

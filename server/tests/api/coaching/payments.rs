@@ -1,9 +1,12 @@
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use slowlight_fakes::GatewayFault;
-use slowlight_server::{payments::CheckoutStatus, slots::SlotKind};
+use slowlight_server::{
+    payments::{CheckoutStatus, mark_declined},
+    slots::SlotKind,
+};
 
-use crate::support::{TestApp, coaching::ONE_WEEK};
+use crate::support::{TestApp, coaching::ONE_WEEK, get_id};
 
 const ONE_MINUTE: TimeDelta = TimeDelta::minutes(1);
 const CHECKOUT_DURATION: TimeDelta = TimeDelta::minutes(15);
@@ -146,6 +149,18 @@ async fn approval_after_the_student_cancelled_is_refunded() {
 
     let booking = device.reload_booking(&booking).await;
     assert_eq!([&booking["cancellationReason"], &booking["payment"]["status"]], ["student", "refunded"]);
+}
+
+#[tokio::test]
+async fn approval_after_the_editor_declined_is_refunded() {
+    let app = TestApp::spawn_coaching().await;
+    let (device, booking) = app.create_booking(SlotKind::Session).await;
+    mark_declined(&app.state, get_id(&booking)).await.unwrap();
+
+    app.approve_checkout(&booking);
+    app.advance_and_run_jobs(ONE_MINUTE).await;
+
+    assert_eq!(device.reload_booking(&booking).await["payment"]["status"], "refunded");
 }
 
 #[tokio::test]
