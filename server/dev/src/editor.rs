@@ -1,6 +1,6 @@
 use slowlight_server::{admin, state::AppState};
 
-const EDITOR_EMAIL: &str = "editor@slowlight.example";
+pub const EDITOR_EMAIL: &str = "editor@slowlight.example";
 const EDITOR_PASSWORD: &str = "slowlight-dev";
 
 pub async fn seed_editor(state: &AppState) -> anyhow::Result<()> {
