@@ -45,8 +45,7 @@ pub async fn search_bookings(state: &AppState, search: BookingSearch<'_>) -> sql
         ORDER BY CASE WHEN $1 = 'all' THEN starts_at END DESC, starts_at, bookings.id
         LIMIT $4 OFFSET $5"#,
         search.filter as BookingFilter,
-        // PostgreSQL refuses NUL in a text parameter.
-        search.text.trim().replace('\0', ""),
+        search.text,
         state.clock.now(),
         search.limit,
         search.offset,

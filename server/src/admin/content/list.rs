@@ -50,7 +50,7 @@ pub async fn list_items<D: EditableDocument>(
         ORDER BY published_at DESC, id DESC LIMIT $5 OFFSET $6",
         D::KIND as _,
         query.search.as_str(),
-        query.filter,
+        query.filter.as_str(),
         shell.now,
         query.get_limit(),
         query.get_offset(),

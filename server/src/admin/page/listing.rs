@@ -16,7 +16,7 @@ pub struct ListQuery {
     pub search: Line<0, 200>,
     /// Empty for the list's default filter.
     #[serde(default)]
-    pub filter: String,
+    pub filter: Line<0, 40>,
     page: Option<NonZeroU32>,
 }
 
@@ -50,7 +50,7 @@ impl ListQuery {
     }
 
     pub fn has_filter(&self, filter: &str) -> bool {
-        self.filter == filter
+        self.filter.as_str() == filter
     }
 
     /// A relative URL that keeps the search text.

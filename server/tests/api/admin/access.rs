@@ -88,6 +88,7 @@ async fn broken_link_shows_the_not_found_page() {
         &format!("/admin/applications/{}", Uuid::new_v4()),
         "/admin/bookings?page=0",
         "/admin/bookings?search=%00",
+        "/admin/content/messages?filter=%00",
         "/admin/calendar?date=9999-12-31",
     ] {
         app.open_page(url).await.assert_contains("Page not found");
