@@ -13,6 +13,8 @@ use crate::input::InvalidValue;
 
 pub(super) const PREVIEW_DURATION_SEC: u32 = 30;
 const DAMAGED_FILE_MESSAGE: &str = "This audio file is damaged or incomplete. Export it again.";
+/// The lowest rate of MP3. Below it, the upsampled output exceeds the buffer that `encode_mp3` reserves.
+const MIN_SAMPLE_RATE_HZ: u32 = 8000;
 const FADE_IN_SEC: f32 = 1.0;
 const FADE_OUT_SEC: f32 = 3.0;
 
@@ -65,6 +67,10 @@ impl AudioReader {
         let reader = Self::probe_format(file).ok_or_else(|| {
             InvalidValue::new("This can’t be read as audio. Export it as standard WAV (not RF64), AIFF, FLAC or MP3.")
         })?;
+        if reader.sample_rate < MIN_SAMPLE_RATE_HZ {
+            let message = format!("This track is at {} Hz. Export it at 44.1 kHz or higher.", reader.sample_rate);
+            return Err(InvalidValue::new(message));
+        }
         match reader.channel_count {
             1 | 2 => Ok(reader),
             count => Err(InvalidValue::new(format!("This track has {count} channels. Export it in mono or stereo."))),
@@ -83,7 +89,7 @@ impl AudioReader {
             track.num_frames.filter(|_| parameters.codec != CODEC_ID_MP3 || track.delay.is_some());
         let decoder =
             symphonia::default::get_codecs().make_audio_decoder(parameters, &AudioDecoderOptions::default()).ok()?;
-        let sample_rate = parameters.sample_rate.filter(|rate| *rate > 0)?;
+        let sample_rate = parameters.sample_rate?;
         let channel_count = parameters.channels.as_ref()?.count().try_into().ok()?;
         Some(Self { format, decoder, sample_rate, channel_count, declared_frame_count })
     }

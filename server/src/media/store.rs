@@ -33,10 +33,10 @@ pub struct MediaConfig {
     #[arg(long, env)]
     s3_endpoint: Option<Url>,
     /// Access key that may read, write, list and delete in the bucket
-    #[arg(long, env, hide_env_values = true)]
+    #[arg(long, env, hide_env_values = true, requires = "s3_bucket")]
     s3_access_key_id: Option<String>,
     /// Secret of that access key
-    #[arg(long, env, hide_env_values = true)]
+    #[arg(long, env, hide_env_values = true, requires = "s3_bucket")]
     s3_secret_access_key: Option<String>,
 }
 

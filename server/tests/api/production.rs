@@ -32,6 +32,7 @@ async fn invalid_configuration_stops_the_start_and_names_the_variable() {
         ("SMTP_URL", "smtp://user:password@mail.example.com"),
         ("MAIL_FROM", "Slowlight"),
         ("HOURLY_HOLDS_PER_IP", "0"),
+        ("S3_ACCESS_KEY_ID", "key-without-a-bucket"),
     ] {
         let mut command = create_serve_command(&database, &smtp_server, media_directory.path());
         let output = command.env(variable, value).output().await.unwrap();
@@ -60,11 +61,14 @@ async fn rejected_email_is_listed_with_the_reply_of_the_mail_server() {
 
     app.create_device_for(&server.url).book_slot(app.insert_slot(SlotKind::Consult, ONE_WEEK).await).await;
 
+    let mut emails = Vec::new();
     wait_until(async || {
-        let emails = list_failed_emails(&app.state).await.unwrap();
-        emails.iter().any(|email| email.last_error.contains("user unknown") && email.next_attempt_at.is_some())
+        emails = list_failed_emails(&app.state).await.unwrap();
+        !emails.is_empty()
     })
     .await;
+    assert!(emails[0].last_error.contains("user unknown"), "{}", emails[0].last_error);
+    assert!(emails[0].next_attempt_at.is_some());
 }
 
 #[tokio::test]

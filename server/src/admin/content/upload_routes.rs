@@ -1,5 +1,6 @@
 use std::path::Path;
 
+use anyhow::Context;
 use askama::Template;
 use axum::{body::Body, extract::State, http::HeaderMap, response::Response};
 use serde::Deserialize;
@@ -38,16 +39,22 @@ pub async fn receive_upload(
 ) -> ApiResult<Response> {
     // The app saves a download under this name, so it must not be a path.
     let file_name = query.file_name.replace(['/', '\\'], "-");
-    let media = match field.as_str() {
+    // A disconnect drops this future, which could leave an object without the row through which cleanup finds it.
+    let upload_task = tokio::spawn(store_upload(state, field.clone(), file_name.clone(), body));
+    let media = upload_task.await.context("upload task panicked")??;
+    let mut form = Form::default();
+    form.set_value(&format!("title-{}", media.id()), suggest_title(&file_name));
+    render_page(&UploadRow { form, uploads: Uploads::default(), field, media })
+}
+
+async fn store_upload(state: AppState, field: String, file_name: String, body: Body) -> ApiResult<Media> {
+    Ok(match field.as_str() {
         "image" => Media::Image(media::store_image(&state, body).await?),
         "file" => Media::File(media::store_file(&state, &file_name, body).await?),
         "video" => Media::File(media::store_video(&state, &file_name, body).await?),
         "track" => Media::Master(media::store_master(&state, &file_name, body).await?),
         _ => return Err(ErrorCode::NotFound.into()),
-    };
-    let mut form = Form::default();
-    form.set_value(&format!("title-{}", media.id()), suggest_title(&file_name));
-    render_page(&UploadRow { form, uploads: Uploads::default(), field, media })
+    })
 }
 
 /// Serves media like `/media`, but also that of drafts and unsaved forms.

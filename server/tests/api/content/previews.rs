@@ -59,6 +59,17 @@ async fn stereo_wav_at_96_khz_gives_a_duration_and_a_preview() {
 }
 
 #[tokio::test]
+async fn sample_rates_from_8_to_192_khz_give_a_preview() {
+    let app = TestApp::spawn().await;
+
+    for sample_rate in [8000, 11_025, 16_000, 192_000] {
+        let wav = create_wav(&create_marker_samples(sample_rate, 1), sample_rate, 1);
+        let peaks = fetch_peaks(&app, &publish_track(&app, wav, 5).await).await;
+        assert!(peaks.iter().any(|peak| *peak > 0.2), "{sample_rate} Hz");
+    }
+}
+
+#[tokio::test]
 async fn wav_of_undeclared_length_gives_a_duration_and_a_preview() {
     let mut wav = create_wav(&create_marker_samples(48_000, 1), 48_000, 1);
     // A program that writes to a pipe leaves the RIFF and data lengths at their maximum.
@@ -121,6 +132,11 @@ async fn file_that_is_not_audio_is_refused() {
 #[tokio::test]
 async fn surround_track_is_refused() {
     assert_refused(create_wav(&vec![0; 6 * 48_000], 48_000, 6), "has 6 channels").await;
+}
+
+#[tokio::test]
+async fn sample_rate_below_8_khz_is_refused() {
+    assert_refused(create_wav(&[0; 8000], 4000, 1), "is at 4000 Hz").await;
 }
 
 #[tokio::test]
