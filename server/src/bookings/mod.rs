@@ -1,7 +1,8 @@
 //! Bookings, from the form to their cancellation.
 //!
 //! Transactions run at READ COMMITTED and take locks in one order, so they cannot deadlock: the device, slots by
-//! id, the booking, its payment.
+//! id, the booking, its payment. Slots are locked `FOR NO KEY UPDATE`, because a transaction's second update of a
+//! booking rechecks the foreign key, which would wait for a slot that is locked `FOR UPDATE`.
 
 mod body;
 mod create;

@@ -91,7 +91,7 @@ pub async fn create_slot(state: &AppState, kind: SlotKind, local_start: civil::D
 /// Withdraws an open or held slot. Fails with `SlotBooked`.
 pub async fn withdraw_slot(state: &AppState, slot_id: Uuid) -> ApiResult<()> {
     let mut transaction = begin_calendar_transaction(state).await?;
-    sqlx::query_scalar!("SELECT id FROM slots WHERE id = $1 FOR UPDATE", slot_id)
+    sqlx::query_scalar!("SELECT id FROM slots WHERE id = $1 FOR NO KEY UPDATE", slot_id)
         .fetch_optional(&mut *transaction)
         .await?
         .ok_or(ErrorCode::NotFound)?;

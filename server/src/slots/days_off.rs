@@ -18,6 +18,8 @@ pub struct WithdrawnSlots {
 }
 
 /// Withdraws the unbooked slots from `first_date` to `last_date` inclusive, and keeps weekly slots off those dates.
+///
+/// A booked slot is kept, and stays closed if its booking is later cancelled or moved.
 pub async fn add_days_off(state: &AppState, first_date: Date, last_date: Date) -> ApiResult<WithdrawnSlots> {
     let now = state.clock.now();
     let mut transaction = begin_calendar_transaction(state).await?;
@@ -32,22 +34,36 @@ pub async fn add_days_off(state: &AppState, first_date: Date, last_date: Date) -
     )
     .execute(&mut *transaction)
     .await?;
-    let slot_ids = sqlx::query_scalar!(
-        "SELECT id FROM slots WHERE withdrawn_at IS NULL AND starts_at BETWEEN $1 AND $2 ORDER BY id FOR UPDATE",
+    let slots = sqlx::query!(
+        "SELECT id, starts_at FROM slots WHERE withdrawn_at IS NULL AND starts_at BETWEEN $1 AND $2
+        ORDER BY id FOR NO KEY UPDATE",
         time_zone.to_utc(first_date.to_datetime(Time::MIN)),
         time_zone.to_utc(last_date.to_datetime(Time::MAX)),
     )
     .fetch_all(&mut *transaction)
     .await?;
+    let (slot_ids, local_dates): (Vec<_>, Vec<_>) =
+        slots.iter().map(|slot| (slot.id, time_zone.to_local(slot.starts_at).date().to_string())).unzip();
+
     let withdrawn_count = withdraw_unbooked_slots(&mut transaction, &slot_ids, now).await?;
+    sqlx::query!(
+        "UPDATE slots SET day_off = local_date::date
+        FROM unnest($1::uuid[], $2::text[]) AS slot_dates (slot_id, local_date)
+        WHERE id = slot_id AND withdrawn_at IS NULL",
+        &slot_ids,
+        &local_dates,
+    )
+    .execute(&mut *transaction)
+    .await?;
     transaction.commit().await?;
     Ok(WithdrawnSlots { withdrawn_count, booked_count: slot_ids.len() - withdrawn_count })
 }
 
 /// Allows weekly slots on `date` again. The slots that were withdrawn stay withdrawn.
 pub async fn remove_day_off(state: &AppState, date: Date) -> ApiResult<()> {
-    sqlx::query!("DELETE FROM days_off WHERE to_jsonb(date) = $1", Json(date) as _).execute(&state.pool).await?;
-    Ok(())
+    let mut transaction = begin_calendar_transaction(state).await?;
+    sqlx::query!("DELETE FROM days_off WHERE to_jsonb(date) = $1", Json(date) as _).execute(&mut *transaction).await?;
+    Ok(transaction.commit().await?)
 }
 
 /// In ascending order.

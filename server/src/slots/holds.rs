@@ -50,7 +50,7 @@ pub(super) async fn hold_slot(
     let slot = sqlx::query_as!(
         Slot,
         r#"UPDATE slots SET hold_device_id = $2, hold_expires_at = $3
-        WHERE id = $1 AND withdrawn_at IS NULL AND starts_at >= $4
+        WHERE id = $1 AND withdrawn_at IS NULL AND day_off IS NULL AND starts_at >= $4
             AND (hold_device_id IS NULL OR hold_expires_at <= $5)
             AND NOT EXISTS (SELECT FROM bookings WHERE slot_id = $1 AND status <> 'cancelled')
         RETURNING id, kind AS "kind: SlotKind", starts_at, hold_expires_at"#,
@@ -87,7 +87,7 @@ pub async fn consume_hold(
     let slot = sqlx::query_as!(
         Slot,
         r#"SELECT id, kind AS "kind: SlotKind", starts_at, hold_expires_at FROM slots
-        WHERE id = $1 AND withdrawn_at IS NULL
+        WHERE id = $1 AND withdrawn_at IS NULL AND day_off IS NULL
             AND (hold_device_id IS NULL OR hold_expires_at <= $2 OR hold_device_id = $3)
             AND NOT EXISTS (SELECT FROM bookings WHERE slot_id = $1 AND status <> 'cancelled')"#,
         slot_id,
@@ -126,7 +126,8 @@ pub async fn clear_expired_holds(state: &AppState) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE slots SET hold_device_id = NULL, hold_expires_at = NULL
         WHERE id IN (
-            SELECT id FROM slots WHERE hold_device_id IS NOT NULL AND hold_expires_at <= $1 FOR UPDATE SKIP LOCKED
+            SELECT id FROM slots WHERE hold_device_id IS NOT NULL AND hold_expires_at <= $1
+            FOR NO KEY UPDATE SKIP LOCKED
         )",
         state.clock.now(),
     )
@@ -140,8 +141,12 @@ pub async fn clear_expired_holds(state: &AppState) -> sqlx::Result<()> {
 /// This must be a statement of its own. A statement that waits for a row lock keeps its earlier snapshot of other
 /// tables, so it would miss the booking that the lock's holder committed.
 pub async fn lock_slots(connection: &mut PgConnection, device_id: DeviceId, slot_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("SELECT FROM slots WHERE id = $1 OR hold_device_id = $2 ORDER BY id FOR UPDATE", slot_id, device_id.0)
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "SELECT FROM slots WHERE id = $1 OR hold_device_id = $2 ORDER BY id FOR NO KEY UPDATE",
+        slot_id,
+        device_id.0
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }

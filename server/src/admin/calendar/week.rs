@@ -104,7 +104,7 @@ fn create_entry(slot: &CalendarSlot, bookings: &[Booking], shell: &Shell) -> Cal
         }
         Some(booking) => ("booked", booking.get_student_name().to_owned()),
         None if slot.is_held => ("held", "Being booked".to_owned()),
-        None if slot.starts_at < shell.now + LEAD_TIME => ("closed", "Closed".to_owned()),
+        None if slot.is_closed => ("closed", "Closed".to_owned()),
         None => ("open", "Open".to_owned()),
     };
     let url = match booking {

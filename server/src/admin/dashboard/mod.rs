@@ -14,7 +14,7 @@ use crate::{
     error::ApiResult,
     mail::{FailedEmail, list_failed_emails},
     mentorship::{Application, ApplicationStatus, list_applications},
-    slots::{LEAD_TIME, list_calendar_slots},
+    slots::list_calendar_slots,
     state::AppState,
 };
 
@@ -55,7 +55,7 @@ async fn show_dashboard(State(state): State<AppState>, shell: Shell) -> ApiResul
     render_page(&DashboardPage {
         setup: setup::load_setup_guide(&state).await?,
         booked_slot_count: booked_slots.len(),
-        open_slot_count: unbooked_slots.iter().filter(|slot| slot.starts_at >= shell.now + LEAD_TIME).count(),
+        open_slot_count: unbooked_slots.iter().filter(|slot| !slot.is_closed).count(),
         upcoming_bookings: list_bookings(BookingFilter::Upcoming).await?,
         unpaid_bookings: list_bookings(BookingFilter::AwaitingPayment).await?,
         refundable_bookings: list_bookings(BookingFilter::RefundDue).await?,

@@ -45,6 +45,17 @@ async fn booked_session_on_a_day_off_is_reported() {
 }
 
 #[tokio::test]
+async fn calendar_shows_a_cancelled_session_on_a_day_off_as_closed() {
+    let app = TestApp::spawn_back_office().await;
+    let (device, booking) = app.create_booking(SlotKind::Consult).await;
+    app.submit_page(PAGE_URL, &DATES).await;
+
+    device.cancel_booking(&booking).await;
+
+    app.open_page("/admin/calendar?date=2027-03-08").await.assert_contains(">Closed<");
+}
+
+#[tokio::test]
 async fn backward_range_is_refused() {
     let app = TestApp::spawn_back_office().await;
 

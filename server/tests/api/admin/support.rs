@@ -66,12 +66,6 @@ impl TestApp {
         self.follow_redirects(url, self.post(url).form(values)).await
     }
 
-    /// The starts of the slots that the app offers, in ascending order.
-    pub async fn list_open_starts(&self) -> Vec<String> {
-        let slots = self.create_device().get_json("/slots").await;
-        slots.as_array().unwrap().iter().map(|slot| slot["startUtc"].as_str().unwrap().to_owned()).collect()
-    }
-
     async fn follow_redirects(&self, url: &str, mut request: RequestBuilder) -> Page {
         let mut url = url.to_owned();
         loop {

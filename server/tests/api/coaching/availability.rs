@@ -1,9 +1,11 @@
 use chrono::TimeDelta;
 use jiff::civil::{Weekday, date, time};
+use reqwest::StatusCode;
 use slowlight_server::{
     error::ErrorCode,
     slots::{self, CreatedSlots, SlotKind, WeeklySlots, WithdrawnSlots},
 };
+use uuid::Uuid;
 
 use crate::support::{
     TestApp,
@@ -22,9 +24,14 @@ fn create_schedule() -> WeeklySlots {
     }
 }
 
-async fn list_starts(app: &TestApp) -> Vec<String> {
-    let slots = app.create_device().get_json("/slots").await;
-    slots.as_array().unwrap().iter().map(|slot| slot["startUtc"].as_str().unwrap().to_owned()).collect()
+/// Returns the id of a slot on 16 March whose booking was cancelled after that date became a day off.
+async fn cancel_booking_on_day_off(app: &TestApp) -> Uuid {
+    let slot_id = app.insert_slot_at(SlotKind::Consult, "2027-03-15T23:30:00Z".parse().unwrap()).await;
+    let device = app.create_device();
+    let booking = device.book_slot(slot_id).await;
+    slots::add_days_off(&app.state, date(2027, 3, 15), date(2027, 3, 17)).await.unwrap();
+    device.cancel_booking(&booking).await.expect_json(StatusCode::OK);
+    slot_id
 }
 
 #[tokio::test]
@@ -33,7 +40,7 @@ async fn weekly_slots_keep_their_local_time_across_a_clock_change() {
 
     slots::create_weekly_slots(&app.state, create_schedule()).await.unwrap();
 
-    assert_eq!(list_starts(&app).await, ["2027-03-16T17:00:00Z", "2027-03-23T17:00:00Z", "2027-03-30T16:00:00Z"]);
+    assert_eq!(app.list_open_starts().await, ["2027-03-16T17:00:00Z", "2027-03-23T17:00:00Z", "2027-03-30T16:00:00Z"]);
 }
 
 #[tokio::test]
@@ -116,7 +123,37 @@ async fn day_off_withdraws_the_unbooked_slots_of_the_local_date() {
     let result = slots::add_days_off(&app.state, date(2027, 3, 16), date(2027, 3, 16)).await.unwrap();
 
     assert_eq!(result, WithdrawnSlots { withdrawn_count: 1, booked_count: 1 });
-    assert_eq!(list_starts(&app).await, ["2027-03-15T22:45:00Z", "2027-03-16T23:00:00Z"]);
+    assert_eq!(app.list_open_starts().await, ["2027-03-15T22:45:00Z", "2027-03-16T23:00:00Z"]);
+}
+
+#[tokio::test]
+async fn cancellation_does_not_reopen_a_slot_on_a_day_off() {
+    let app = TestApp::spawn_coaching().await;
+
+    let slot_id = cancel_booking_on_day_off(&app).await;
+
+    assert!(app.list_open_starts().await.is_empty());
+    app.create_device().hold_slot(slot_id).await.assert_conflict("slot_unavailable");
+}
+
+#[tokio::test]
+async fn removing_a_day_off_reopens_the_slot_of_a_cancelled_booking() {
+    let app = TestApp::spawn_coaching().await;
+    let slot_id = cancel_booking_on_day_off(&app).await;
+
+    slots::remove_day_off(&app.state, date(2027, 3, 16)).await.unwrap();
+
+    assert_eq!(app.create_device().list_slot_ids().await, [slot_id]);
+}
+
+#[tokio::test]
+async fn single_slot_added_on_a_day_off_is_open() {
+    let app = TestApp::spawn_coaching().await;
+    slots::add_days_off(&app.state, date(2027, 3, 16), date(2027, 3, 16)).await.unwrap();
+
+    slots::create_slot(&app.state, SlotKind::Consult, date(2027, 3, 16).at(18, 0, 0, 0)).await.unwrap();
+
+    assert_eq!(app.list_open_starts().await, ["2027-03-16T17:00:00Z"]);
 }
 
 #[tokio::test]
@@ -127,7 +164,7 @@ async fn weekly_slots_skip_days_off_that_were_not_removed() {
 
     slots::create_weekly_slots(&app.state, create_schedule()).await.unwrap();
 
-    assert_eq!(list_starts(&app).await, ["2027-03-23T17:00:00Z"]);
+    assert_eq!(app.list_open_starts().await, ["2027-03-23T17:00:00Z"]);
 }
 
 #[tokio::test]

@@ -12,7 +12,7 @@ use slowlight_server::{
 use crate::support::{
     ServerProcess, SmtpBehavior, SmtpServer, TestApp,
     coaching::{ONE_WEEK, create_booking_form, set_field},
-    get_id,
+    get_id, wait_until,
 };
 
 /// Far more than the servers' database connections, and within macOS's default of 256 open files.
@@ -21,6 +21,12 @@ const ROUND_COUNT: usize = 20;
 
 fn count_status(statuses: &[StatusCode], status: StatusCode) -> usize {
     statuses.iter().filter(|candidate| **candidate == status).count()
+}
+
+async fn wait_for_blocked_statements(app: &TestApp, expected_count: i64) {
+    let query =
+        "SELECT count(*) >= $1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    wait_until(async || sqlx::query_scalar(query).bind(expected_count).fetch_one(&app.state.pool).await.unwrap()).await;
 }
 
 #[tokio::test]
@@ -98,4 +104,30 @@ async fn booking_racing_a_withdrawal_has_one_winner() {
 
         assert_eq!(response.status, if withdrawal.is_ok() { StatusCode::CONFLICT } else { StatusCode::CREATED });
     }
+}
+
+#[tokio::test]
+async fn cancellation_racing_a_retried_reschedule_does_not_deadlock() {
+    let app = TestApp::spawn_coaching().await;
+    let slot_id = app.insert_slot(SlotKind::Consult, ONE_WEEK).await;
+    let device = app.create_device();
+    let booking = device.book_slot(slot_id).await;
+    let mut booking_lock = app.state.pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM bookings FOR UPDATE").execute(&mut *booking_lock).await.unwrap();
+
+    // The cancellation acquires the booking's lock while the reschedule holds the slot's.
+    let (cancellation, reschedule, ()) = tokio::join!(
+        device.cancel_booking(&booking),
+        async {
+            wait_for_blocked_statements(&app, 1).await;
+            device.hold_and_reschedule(&booking, slot_id).await
+        },
+        async {
+            wait_for_blocked_statements(&app, 2).await;
+            booking_lock.rollback().await.unwrap();
+        },
+    );
+
+    assert_eq!(cancellation.status, StatusCode::OK);
+    reschedule.assert_conflict("booking_not_confirmed");
 }

@@ -88,6 +88,12 @@ impl TestApp {
         slots::create_slot(&self.state, kind, time_zone.to_local(starts_at).datetime()).await.unwrap()
     }
 
+    /// The starts of the slots that the app offers, in ascending order.
+    pub async fn list_open_starts(&self) -> Vec<String> {
+        let slots = self.create_device().get_json("/slots").await;
+        slots.as_array().unwrap().iter().map(|slot| slot["startUtc"].as_str().unwrap().to_owned()).collect()
+    }
+
     /// Books a new slot a week ahead from a new device. A session is left unpaid.
     pub async fn create_booking(&self, kind: SlotKind) -> (Device, Value) {
         let device = self.create_device();
