@@ -9,7 +9,7 @@ use slowlight_server::{
 const WEEK_COUNT: usize = 6;
 const MEETING_URL_TEMPLATE: &str = "https://meet.slowlight.example/{code}";
 
-/// Fills in settings that were never saved, and tops up the open slots of the next six weeks.
+/// Fills in settings that were never saved, and creates the missing slots of the next six weeks.
 pub async fn seed_coaching(state: &AppState) -> anyhow::Result<()> {
     if offers::get_settings(&state.pool).await?.version == 0 {
         offers::update_settings(state, 0, create_settings()?).await?;

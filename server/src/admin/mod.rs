@@ -8,6 +8,7 @@ mod content;
 mod dashboard;
 mod page;
 mod settings;
+mod values;
 
 pub use auth::{Command, create_editor, run_command};
 use axum::{

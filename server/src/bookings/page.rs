@@ -29,7 +29,7 @@ const PAGE_HEADERS: [(HeaderName, &str); 2] = [
     (header::CONTENT_SECURITY_POLICY, "default-src 'self'; script-src 'none'; frame-ancestors 'none'"),
 ];
 
-/// A link that a mail client cut short is rejected by `Path`, and should look like any unknown link.
+/// A link that a mail client truncated is rejected by `Path`, and should look like any unknown link.
 type TokenPath = Result<Path<Uuid>, PathRejection>;
 
 #[derive(Template)]

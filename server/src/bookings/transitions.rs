@@ -12,7 +12,7 @@ use crate::{
     payments::{self, PaymentMethod},
 };
 
-const REMINDER_ADVANCE: TimeDelta = TimeDelta::days(1);
+const REMINDER_LEAD_TIME: TimeDelta = TimeDelta::days(1);
 
 pub async fn confirm_booking(connection: &mut PgConnection, booking: &Booking, now: DateTime<Utc>) -> ApiResult<()> {
     sqlx::query!("UPDATE bookings SET status = 'confirmed', confirmed_at = $2 WHERE id = $1", booking.id, now)
@@ -70,7 +70,7 @@ pub(super) async fn announce_event(
     enqueue_job(connection, Job::SendEmail(Email::BookingToStudent(notice)), now).await?;
     enqueue_job(connection, Job::SendEmail(Email::BookingToArtist(notice)), now).await?;
 
-    let reminder_at = updated.starts_at - REMINDER_ADVANCE;
+    let reminder_at = updated.starts_at - REMINDER_LEAD_TIME;
     if updated.status == BookingStatus::Confirmed && reminder_at > now {
         let reminder = BookingNotice { event: BookingEvent::ReminderDue, ..notice };
         enqueue_job(connection, Job::SendEmail(Email::BookingToStudent(reminder)), reminder_at).await?;

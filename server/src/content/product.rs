@@ -85,7 +85,12 @@ impl Resource for Product {
 }
 
 /// Every published product, newest first.
-#[utoipa::path(get, path = "/products", operation_id = "listProducts", responses((status = OK, body = ProductCollection)))]
+#[utoipa::path(
+    get,
+    path = "/products",
+    operation_id = "listProducts",
+    responses((status = OK, body = ProductCollection)),
+)]
 pub(super) async fn list_products(State(state): State<AppState>, headers: HeaderMap) -> ApiResult<Response> {
     let create_body = |revision, items| ProductCollection { revision, items };
     create_collection_response(&state, &headers, PageBounds::default(), create_body).await

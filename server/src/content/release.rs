@@ -117,7 +117,12 @@ impl Resource for Release {
 }
 
 /// Every published release, latest year first.
-#[utoipa::path(get, path = "/releases", operation_id = "listReleases", responses((status = OK, body = ReleaseCollection)))]
+#[utoipa::path(
+    get,
+    path = "/releases",
+    operation_id = "listReleases",
+    responses((status = OK, body = ReleaseCollection)),
+)]
 pub(super) async fn list_releases(State(state): State<AppState>, headers: HeaderMap) -> ApiResult<Response> {
     create_collection_response(&state, &headers, PageBounds::default(), |revision, mut items: Vec<Release>| {
         items.sort_by_key(|release| Reverse(release.year));

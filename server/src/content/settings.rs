@@ -72,7 +72,12 @@ pub async fn save_app_settings(pool: &PgPool, settings: &AppSettingsDocument, ex
 }
 
 /// The project names and the link to the course app.
-#[utoipa::path(get, path = "/app-settings", operation_id = "getAppSettings", responses((status = OK, body = AppSettings)))]
+#[utoipa::path(
+    get,
+    path = "/app-settings",
+    operation_id = "getAppSettings",
+    responses((status = OK, body = AppSettings)),
+)]
 pub(super) async fn get_app_settings(State(state): State<AppState>, headers: HeaderMap) -> ApiResult<Response> {
     let (document, revision) = load_app_settings(&state.pool).await?;
     let revision = format!("{revision:x}");

@@ -90,7 +90,12 @@ impl Resource for StoryEntry {
 }
 
 /// Every published story entry, latest date first.
-#[utoipa::path(get, path = "/story-entries", operation_id = "listStoryEntries", responses((status = OK, body = StoryEntryCollection)))]
+#[utoipa::path(
+    get,
+    path = "/story-entries",
+    operation_id = "listStoryEntries",
+    responses((status = OK, body = StoryEntryCollection)),
+)]
 pub(super) async fn list_story_entries(State(state): State<AppState>, headers: HeaderMap) -> ApiResult<Response> {
     create_collection_response(&state, &headers, PageBounds::default(), |revision, mut items: Vec<StoryEntry>| {
         items.sort_by_key(|entry| Reverse(entry.date));

@@ -115,7 +115,12 @@ impl Resource for VaultItem {
 }
 
 /// Every published vault item, newest first.
-#[utoipa::path(get, path = "/vault-items", operation_id = "listVaultItems", responses((status = OK, body = VaultItemCollection)))]
+#[utoipa::path(
+    get,
+    path = "/vault-items",
+    operation_id = "listVaultItems",
+    responses((status = OK, body = VaultItemCollection)),
+)]
 pub(super) async fn list_vault_items(State(state): State<AppState>, headers: HeaderMap) -> ApiResult<Response> {
     let create_body = |revision, items| VaultItemCollection { revision, items };
     create_collection_response(&state, &headers, PageBounds::default(), create_body).await

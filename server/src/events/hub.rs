@@ -68,3 +68,19 @@ async fn reconnect_listener(pool: &PgPool) -> PgListener {
         }
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[tokio::test]
+    async fn lagging_subscriber_receives_an_unknown_change() {
+        let hub = EventHub { sender: broadcast::Sender::new(1) };
+        let mut changes = hub.subscribe();
+
+        hub.broadcast_change(Change::Slots);
+        hub.broadcast_change(Change::Content);
+
+        assert!(matches!(changes.next().await, Some(Change::Unknown)));
+    }
+}

@@ -13,7 +13,7 @@ pub(super) async fn run_cleanup_loop(state: &AppState) {
     }
 }
 
-/// Deletes finished jobs, stopped workers, expired holds and expired rate-limit counters.
+/// Deletes finished jobs, stopped workers, and expired holds, uploads and rate-limit counters.
 pub async fn delete_expired_rows(state: &AppState) -> sqlx::Result<()> {
     sqlx::query!("DELETE FROM apalis.jobs WHERE status = 'Done'").execute(&state.pool).await?;
     // apalis sets `last_seen` from the database's clock.

@@ -20,7 +20,7 @@ use crate::{
     state::AppState,
 };
 
-/// Fixed, because apalis otherwise names the queue after the Rust type and a rename would strand jobs.
+/// Fixed, because apalis otherwise names the queue after the Rust type and a rename would orphan jobs.
 const QUEUE: &str = "slowlight";
 /// About four days at the maximum backoff. After that, the editor can retry.
 const MAX_EMAIL_ATTEMPTS: usize = 400;

@@ -21,7 +21,7 @@ pub async fn run_worker(state: AppState) {
     tokio::join!(supervise_worker(&state), state.shutdown.run_until_cancelled(cleanup::run_cleanup_loop(&state)));
 }
 
-/// An apalis worker stops for good at its first database error.
+/// An apalis worker stops permanently at its first database error.
 async fn supervise_worker(state: &AppState) {
     while !state.shutdown.is_cancelled() {
         if let Err(error) = poll_jobs(state).await {

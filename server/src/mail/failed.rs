@@ -14,7 +14,7 @@ pub struct FailedEmail {
     pub subject: String,
     pub attempt_count: i32,
     pub last_error: String,
-    /// `None` once the automatic attempts are used up.
+    /// `None` once the automatic attempts are exhausted.
     pub next_attempt_at: Option<DateTime<Utc>>,
 }
 

@@ -121,7 +121,7 @@ fn encode_jpeg(image: &DynamicImage, icc_profile: Option<Vec<u8>>) -> ImageResul
     Ok(jpeg)
 }
 
-/// The mean of the heaviest of 64 color buckets. Pixels weigh by chroma, so a colored subject outweighs a black sky.
+/// The mean of the largest of 64 color buckets. Pixels are weighted by chroma, to ignore a neutral background.
 fn find_accent_color(image: &DynamicImage) -> String {
     let sample = image.thumbnail(ACCENT_SAMPLE_SIDE_PIXELS, ACCENT_SAMPLE_SIDE_PIXELS).into_rgb8();
     let mut buckets: BTreeMap<[u8; 3], (u64, [u64; 3])> = BTreeMap::new();

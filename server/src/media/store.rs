@@ -63,7 +63,7 @@ impl MediaStore {
             let objects = LocalFileSystem::new_with_prefix(directory)?.with_automatic_cleanup(true);
             return Ok(Self { objects: Arc::new(objects), part_bytes: FILE_CHUNK_BYTES });
         };
-        // The default limit of 30 s covers the whole response, and would cut off a large download to a phone.
+        // The default limit of 30 s covers the whole response, and would abort a large download to a phone.
         let client_options = ClientOptions::new().with_timeout_disabled().with_read_timeout(S3_READ_TIMEOUT);
         // Without explicit credentials, object_store would query the instance metadata address.
         let mut builder = AmazonS3Builder::new()

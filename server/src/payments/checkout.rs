@@ -15,7 +15,7 @@ use crate::{
 
 const MIN_POLL_INTERVAL: TimeDelta = TimeDelta::seconds(2);
 const MAX_POLL_INTERVAL: TimeDelta = TimeDelta::hours(1);
-/// How long after its deadline a checkout that stays pending is watched for an approval to refund.
+/// How long after its deadline a checkout that stays pending is polled for an approval to refund.
 const LATE_APPROVAL_PERIOD: TimeDelta = TimeDelta::days(30);
 
 pub async fn insert_payment(
@@ -96,7 +96,7 @@ fn get_next_poll_time(booking: &Booking, now: DateTime<Utc>) -> Option<DateTime<
         (PaymentMethod::Manual, BookingStatus::PendingPayment) => Some(payment.deadline_at),
         (PaymentMethod::Manual, _) => None,
         (PaymentMethod::Checkout, BookingStatus::PendingPayment) => Some(now + MIN_POLL_INTERVAL),
-        // Nobody waits for a cancelled booking, so the interval doubles.
+        // A cancelled booking needs no prompt result, so polling backs off exponentially.
         (PaymentMethod::Checkout, _) => {
             let interval = (now - booking.created_at).clamp(MIN_POLL_INTERVAL, MAX_POLL_INTERVAL);
             let can_be_approved = payment.checkout_url.is_some() && now < payment.deadline_at + LATE_APPROVAL_PERIOD;

@@ -30,15 +30,17 @@ impl Currency {
         self.0.code()
     }
 
+    pub fn symbol(self) -> String {
+        self.0.symbol().to_string()
+    }
+
     /// Converts a positive amount as typed, such as `90`, `89.5` or `89,50`, to minor units.
-    pub fn parse_amount(self, text: &str) -> Result<i32, InvalidValue> {
+    pub fn parse_amount(self, text: &str) -> Option<i32> {
         let width = self.fraction_digits();
         let (whole, fraction) = text.trim().split_once(['.', ',']).unwrap_or((text.trim(), ""));
         // A longer fraction is refused rather than rounded: in `1,200` the comma may separate thousands.
         let minor_units = format!("{whole}{fraction:0<width$}").parse().ok().filter(|_| fraction.len() <= width);
-        minor_units.filter(|minor_units| *minor_units > 0).ok_or_else(|| {
-            InvalidValue::new(format!("Enter an amount like {}, without a currency sign.", self.format_amount(9000)))
-        })
+        minor_units.filter(|minor_units| *minor_units > 0)
     }
 
     /// The inverse of [`Self::parse_amount`].
@@ -112,7 +114,7 @@ mod tests {
     #[test]
     fn ambiguous_or_non_positive_amount_is_refused() {
         for text in ["", "0", "-5", "1,200", "1,200.00", "$90", "99999999999"] {
-            assert!(USD.parse_amount(text).is_err(), "{text}");
+            assert!(USD.parse_amount(text).is_none(), "{text}");
         }
     }
 

@@ -16,7 +16,7 @@ use crate::{
 const MAX_WEEK_COUNT: usize = 52;
 /// One for every 15 minutes of a day.
 const MAX_START_TIME_COUNT: usize = 96;
-const MAX_ADVANCE: TimeDelta = TimeDelta::days(2 * 366);
+const MAX_TIME_UNTIL_START: TimeDelta = TimeDelta::days(2 * 366);
 
 pub struct WeeklySlots {
     pub kind: SlotKind,
@@ -130,7 +130,7 @@ pub(super) async fn withdraw_unbooked_slots(
 }
 
 fn is_schedulable(starts_at: DateTime<Utc>, now: DateTime<Utc>) -> bool {
-    (now..now + MAX_ADVANCE).contains(&starts_at)
+    (now..now + MAX_TIME_UNTIL_START).contains(&starts_at)
 }
 
 /// Skips each start that overlaps another slot.

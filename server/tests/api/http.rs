@@ -1,6 +1,6 @@
 use reqwest::{Method, StatusCode};
 
-use crate::support::{RequestExt, TestApp};
+use crate::support::{RequestExt, TestApp, WAIT_TIMEOUT};
 
 #[tokio::test]
 async fn health_check_succeeds() {
@@ -38,4 +38,15 @@ async fn preflight_allows_any_origin_without_credentials() {
     assert_eq!(response.headers["access-control-allow-origin"], "*");
     assert_eq!(response.headers["access-control-allow-headers"], "*");
     assert!(!response.headers.contains_key("access-control-allow-credentials"));
+}
+
+#[tokio::test]
+async fn request_that_exceeds_the_timeout_gets_503() {
+    let app = TestApp::spawn().await;
+    let mut table_lock = app.state.pool.begin().await.unwrap();
+    sqlx::query("LOCK TABLE slots").execute(&mut *table_lock).await.unwrap();
+
+    let response = app.get("/slots").timeout(WAIT_TIMEOUT).fetch().await;
+
+    response.assert_error(StatusCode::SERVICE_UNAVAILABLE, "service_unavailable");
 }

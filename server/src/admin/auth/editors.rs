@@ -87,8 +87,8 @@ async fn run_attempt(
 ) -> ApiResult<Option<Editor>> {
     let mut transaction = state.pool.begin().await?;
     for (name, subject, max_request_count) in [
-        ("sign_in_failures_per_ip", get_ip_subject(client_ip), MAX_FAILURES_PER_IP),
-        ("sign_in_failures_per_email", email.clone(), MAX_FAILURES_PER_EMAIL),
+        ("sign-in failures per IP address", get_ip_subject(client_ip), MAX_FAILURES_PER_IP),
+        ("sign-in failures per e-mail address", email.clone(), MAX_FAILURES_PER_EMAIL),
     ] {
         let limit = RateLimit { name, subject, max_request_count, window: THROTTLE_WINDOW };
         count_request(&state, &mut *transaction, limit).await?;

@@ -11,7 +11,10 @@ use super::{
     time_input::{parse_start_times, parse_time},
 };
 use crate::{
-    admin::page::{Flash, Form, Shell, format_count, render_page},
+    admin::{
+        page::{Flash, Form, Shell, format_count, render_page},
+        values::parse_choice,
+    },
     error::{ApiError, ApiResult},
     extract::ApiQuery,
     input::InvalidValue,
@@ -86,7 +89,7 @@ async fn create_weekly_slots(state: &AppState, form: &mut Form, today: Date) -> 
 }
 
 fn parse_schedule(form: &mut Form) -> ApiResult<WeeklySlots> {
-    let kind = form.parse_with("kind", parse_kind)?;
+    let kind: SlotKind = form.parse_with("kind", parse_choice)?;
     let start_times =
         form.parse_with("start_times", |text| parse_start_times(text, kind.duration().num_minutes() as u16));
     let first_date = form.parse_with("first_date", parse_date);
@@ -126,20 +129,12 @@ async fn submit_single_form(
 }
 
 async fn create_single_slot(state: &AppState, form: &mut Form) -> ApiResult<DateTime> {
-    let kind = form.parse_with("kind", parse_kind);
+    let kind = form.parse_with("kind", parse_choice);
     let date = form.parse_with("date", parse_date);
     let time = form.parse_with("time", parse_time);
     let local_start = date?.to_datetime(time?);
     slots::create_slot(state, kind?, local_start).await?;
     Ok(local_start)
-}
-
-fn parse_kind(text: &str) -> Result<SlotKind, InvalidValue> {
-    match text {
-        "consult" => Ok(SlotKind::Consult),
-        "session" => Ok(SlotKind::Session),
-        _ => Err(InvalidValue::new("Choose one.")),
-    }
 }
 
 /// `numbers` count from Monday as 1.

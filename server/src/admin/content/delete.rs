@@ -2,9 +2,12 @@ use axum::{extract::State, response::Response};
 use serde::Deserialize;
 use uuid::Uuid;
 
-use super::{section::EditableDocument, values::format_optional};
+use super::section::EditableDocument;
 use crate::{
-    admin::page::{ConfirmationPage, Flash, Shell, render_page},
+    admin::{
+        page::{ConfirmationPage, Flash, Shell, render_page},
+        values::format_optional,
+    },
     content::{delete_item, find_item},
     error::{ApiError, ApiResult, ErrorCode},
     extract::{ApiPath, ApiQuery},

@@ -7,10 +7,12 @@ use super::{
     publication::{Status, describe_publication, parse_publish_time, set_publication_fields},
     section::{EditableDocument, Section},
     uploads::Uploads,
-    values,
 };
 use crate::{
-    admin::page::{Flash, Form, Shell, render_page},
+    admin::{
+        page::{Flash, Form, Shell, render_page},
+        values,
+    },
     content::{
         ContentKind, Item, find_item, save_item,
         settings::{AppSettingsDocument, load_app_settings},

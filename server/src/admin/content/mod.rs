@@ -8,7 +8,6 @@ mod publication;
 mod section;
 mod upload_routes;
 mod uploads;
-mod values;
 
 use axum::{
     Router,

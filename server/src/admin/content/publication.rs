@@ -4,9 +4,11 @@ use chrono::{DateTime, Utc};
 use jiff::civil;
 use serde::{Deserialize, Serialize};
 
-use super::values::{YEARS, format_choice, parse_choice};
 use crate::{
-    admin::page::{Form, Shell},
+    admin::{
+        page::{Form, Shell},
+        values::{YEARS, format_choice, parse_choice},
+    },
     error::ApiResult,
     input::InvalidValue,
 };

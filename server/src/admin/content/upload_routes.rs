@@ -6,9 +6,12 @@ use axum::{body::Body, extract::State, http::HeaderMap, response::Response};
 use serde::Deserialize;
 use uuid::Uuid;
 
-use super::{uploads::Uploads, values};
+use super::uploads::Uploads;
 use crate::{
-    admin::page::{Form, render_page},
+    admin::{
+        page::{Form, render_page},
+        values,
+    },
     error::{ApiResult, ErrorCode},
     extract::{ApiPath, ApiQuery},
     input::Line,

@@ -1,6 +1,6 @@
 use crate::{offers::get_settings, slots::SlotKind, state::AppState};
 
-/// The steps from an empty database to a working app. Each is derived from the data, so none is ticked by hand.
+/// The steps from an empty database to a working app. Each is derived from the data, so no progress is stored.
 pub struct SetupGuide {
     pub steps: Vec<SetupStep>,
 }

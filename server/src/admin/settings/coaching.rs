@@ -4,7 +4,10 @@ use jiff::tz::TimeZoneDatabase;
 
 use super::price_input::parse_price;
 use crate::{
-    admin::page::{Flash, Form, Shell, render_page},
+    admin::{
+        page::{Flash, Form, Shell, render_page},
+        values::parse_lines,
+    },
     error::{ApiResult, ErrorCode},
     input::{InvalidValue, Line, TimeZone},
     offers::{CoachingSettingsInput, MeetingUrlTemplate, get_settings, update_settings},
@@ -102,9 +105,5 @@ async fn save_form(state: &AppState, form: &mut Form) -> ApiResult<()> {
 
 /// One item a line. Blank lines and the bullets of a pasted list are dropped.
 fn parse_checklist(text: &str) -> Result<Vec<Line<1, 120>>, InvalidValue> {
-    let labels = text.lines().map(|line| line.trim().trim_start_matches(['-', '*', '•'])).zip(1..);
-    labels
-        .filter(|(label, _)| !label.is_empty())
-        .map(|(label, number)| label.parse().map_err(|error| InvalidValue::new(format!("Line {number}: {error}"))))
-        .collect()
+    parse_lines(text.lines().map(|line| line.trim().trim_start_matches(['-', '*', '•'])), str::parse)
 }

@@ -8,15 +8,14 @@ pub fn parse_price(text: &str, currency: Currency) -> Result<Option<i32>, Invali
         return Ok(None);
     }
     let amount = remove_currency(text, currency);
-    let minor_units = currency.parse_amount(&amount).or_else(|_| currency.parse_amount(&remove_grouping(&amount)));
-    minor_units.map(Some).map_err(|_| {
+    let minor_units = currency.parse_amount(&amount).or_else(|| currency.parse_amount(&remove_grouping(&amount)));
+    minor_units.map(Some).ok_or_else(|| {
         InvalidValue::new(format!("Enter an amount in {currency}, like {}.", currency.format_amount(9000)))
     })
 }
 
 fn remove_currency(text: &str, currency: Currency) -> String {
-    let symbol = iso_currency::Currency::from_code(currency.code()).map(|currency| currency.symbol().to_string());
-    let symbol = symbol.unwrap_or_default().to_uppercase();
+    let symbol = currency.symbol().to_uppercase();
     let text: String = text.to_uppercase().replace(currency.code(), "").split_whitespace().collect();
     text.trim_start_matches(|character| character != '.' && symbol.contains(character))
         .trim_end_matches(|character| character == '-' || symbol.contains(character))

@@ -48,7 +48,7 @@ async fn marking_paid_confirms_the_booking() {
 }
 
 #[tokio::test]
-async fn money_that_arrives_after_the_deadline_makes_a_refund_due() {
+async fn payment_that_arrives_after_the_deadline_makes_a_refund_due() {
     let app = TestApp::spawn_back_office().await;
     let (_, booking) = app.create_booking(SlotKind::Session).await;
     app.advance_and_run_jobs(TimeDelta::days(3)).await;
@@ -82,14 +82,14 @@ async fn payment_that_another_editor_marked_paid_cannot_be_declined() {
 }
 
 #[tokio::test]
-async fn cancelling_asks_first_and_names_the_refund() {
+async fn cancelling_requires_confirmation_and_names_the_refund() {
     let app = TestApp::spawn_back_office().await;
     let (device, booking) = app.create_booking(SlotKind::Session).await;
     let page = submit_action(&app, &booking, "mark-paid").await;
 
-    let question = app.open_page(page.find_url("/cancel")).await;
+    let confirmation_page = app.open_page(page.find_url("/cancel")).await;
 
-    question.assert_contains("A refund of 90.00 USD becomes due.");
+    confirmation_page.assert_contains("A refund of 90.00 USD becomes due.");
     assert_eq!(device.reload_booking(&booking).await["status"], "confirmed");
 }
 

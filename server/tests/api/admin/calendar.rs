@@ -35,7 +35,7 @@ async fn weekly_time_keeps_its_local_hour_when_the_clocks_change() {
 }
 
 #[tokio::test]
-async fn weekly_form_leads_to_the_week_of_the_first_new_slot() {
+async fn weekly_form_redirects_to_the_week_of_the_first_new_slot() {
     let app = TestApp::spawn_back_office().await;
 
     let page = submit_tuesdays(&app, "10-12", "3").await;
@@ -45,7 +45,7 @@ async fn weekly_form_leads_to_the_week_of_the_first_new_slot() {
 }
 
 #[tokio::test]
-async fn extending_a_schedule_reports_the_times_left_out() {
+async fn extending_a_schedule_reports_the_skipped_times() {
     let app = TestApp::spawn_back_office().await;
     submit_tuesdays(&app, "18", "2").await;
 
@@ -143,7 +143,7 @@ async fn week_warns_while_booking_is_off() {
 }
 
 #[tokio::test]
-async fn removing_a_slot_asks_first() {
+async fn removing_a_slot_requires_confirmation() {
     let app = TestApp::spawn_back_office().await;
     let slot_id = app.insert_slot(SlotKind::Session, ONE_WEEK).await;
 

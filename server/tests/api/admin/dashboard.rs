@@ -63,12 +63,12 @@ async fn retry_sends_one_failed_email() {
 }
 
 #[tokio::test]
-async fn failed_email_is_discarded_after_a_question() {
+async fn failed_email_is_discarded_after_confirmation() {
     let app = spawn_with_two_failed_emails().await;
-    let question = app.open_page(app.open_page("/admin").await.find_url("/discard")).await;
+    let confirmation_page = app.open_page(app.open_page("/admin").await.find_url("/discard")).await;
     assert_eq!(list_failed_emails(&app.state).await.unwrap().len(), 2);
 
-    app.submit_page(question.find_url("/discard"), &[]).await;
+    app.submit_page(confirmation_page.find_url("/discard"), &[]).await;
 
     assert_eq!(list_failed_emails(&app.state).await.unwrap().len(), 1);
 }

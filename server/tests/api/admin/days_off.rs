@@ -16,7 +16,7 @@ async fn blank_last_day_means_one_day() {
 }
 
 #[tokio::test]
-async fn days_with_open_slots_ask_first() {
+async fn days_with_open_slots_require_confirmation() {
     let app = TestApp::spawn_back_office().await;
     app.insert_slot(SlotKind::Session, ONE_WEEK).await;
 

@@ -69,15 +69,15 @@ async fn empty_or_oversized_schedule_is_refused() {
 }
 
 #[tokio::test]
-async fn single_slot_may_touch_but_not_overlap_another() {
+async fn single_slot_may_be_adjacent_to_but_not_overlap_another() {
     let app = TestApp::spawn_coaching().await;
     slots::create_weekly_slots(&app.state, create_schedule()).await.unwrap();
 
     let overlapping = slots::create_slot(&app.state, SlotKind::Consult, date(2027, 3, 16).at(18, 59, 0, 0)).await;
-    let touching = slots::create_slot(&app.state, SlotKind::Consult, date(2027, 3, 16).at(19, 0, 0, 0)).await;
+    let adjacent = slots::create_slot(&app.state, SlotKind::Consult, date(2027, 3, 16).at(19, 0, 0, 0)).await;
 
     assert_eq!(overlapping.unwrap_err().code(), ErrorCode::SlotOverlaps);
-    assert!(touching.is_ok());
+    assert!(adjacent.is_ok());
 }
 
 #[tokio::test]

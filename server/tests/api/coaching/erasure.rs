@@ -46,7 +46,7 @@ async fn erasure_leaves_no_personal_data_in_any_table() {
 }
 
 #[tokio::test]
-async fn erasure_leaves_other_devices_alone() {
+async fn erasure_does_not_affect_other_devices() {
     let app = TestApp::spawn_coaching().await;
     let (device, booking) = app.create_booking(SlotKind::Consult).await;
     let application = device.submit_form("/applications", &create_application_form()).await.json();

@@ -57,7 +57,7 @@ async fn key_reused_with_another_body_is_refused() {
 }
 
 #[tokio::test]
-async fn refusal_does_not_use_up_the_key() {
+async fn refusal_does_not_consume_the_key() {
     let (app, device, form) = spawn_with_form(SlotKind::Consult).await;
     let unheld_form = create_booking_form(app.insert_slot(SlotKind::Consult, ONE_WEEK * 2).await);
     device.submit_form_with_key("/bookings", &unheld_form, KEY).await.assert_conflict("hold_expired");

@@ -71,6 +71,18 @@ async fn editor_can_retry_a_failed_email_at_once() {
 }
 
 #[tokio::test]
+async fn editor_can_retry_an_email_that_has_no_attempts_left() {
+    let app = spawn_with_unsent_confirmation().await;
+    let statement = "UPDATE apalis.jobs SET status = 'Killed', attempts = max_attempts WHERE status = 'Failed'";
+    sqlx::query(statement).execute(&app.state.pool).await.unwrap();
+    app.mailer.set_unreachable(false);
+
+    retry_failed_email(&app.state, &find_failed_job_id(&app, STUDENT_EMAIL).await).await.unwrap();
+
+    assert_eq!(app.deliver_emails(STUDENT_EMAIL).await.len(), 1);
+}
+
+#[tokio::test]
 async fn discarded_email_is_not_retried() {
     let app = spawn_with_unsent_confirmation().await;
     app.mailer.set_unreachable(false);
@@ -138,10 +150,11 @@ async fn worker_killed_during_a_refund_loses_no_refund() {
 
     let is_refunded = async || device.reload_booking(&booking).await["payment"]["status"] == "refunded";
     run_worker_during(&app, wait_until(is_refunded)).await;
+    assert_eq!(app.count_refund_calls(), 2);
 }
 
 #[tokio::test]
-async fn booking_cut_off_from_the_database_gets_503_and_succeeds_on_retry() {
+async fn booking_disconnected_from_the_database_gets_503_and_succeeds_on_retry() {
     let app = TestApp::spawn_coaching().await;
     let slot_id = app.insert_slot(SlotKind::Consult, ONE_WEEK).await;
     let (device, form, idempotency_key) = (app.create_device(), create_booking_form(slot_id), Uuid::new_v4());
@@ -159,18 +172,22 @@ async fn booking_cut_off_from_the_database_gets_503_and_succeeds_on_retry() {
 }
 
 #[tokio::test]
-async fn worker_cut_off_from_the_database_restarts_and_sends_email() {
+async fn worker_disconnected_from_the_database_restarts_and_sends_email() {
     let app = TestApp::spawn_at_current_time().await;
     let (device, booking) = app.create_booking(SlotKind::Consult).await;
+    let find_cancellation_email =
+        || app.mailer.list_emails().into_iter().find(|email| email.subject.contains("is cancelled"));
 
     run_worker_during(&app, async {
         wait_until(async || app.mailer.list_emails().len() == 2).await;
         terminate_connections_once_blocked(lock_job_table(&app).await).await;
         assert_eq!(device.cancel_booking(&booking).await.status, StatusCode::OK);
 
-        wait_until(async || app.mailer.list_emails().iter().any(|email| email.subject.contains("is cancelled"))).await;
+        wait_until(async || find_cancellation_email().is_some()).await;
     })
     .await;
+
+    assert_eq!(find_cancellation_email().unwrap().recipient, STUDENT_EMAIL);
 }
 
 /// Blocks each statement that enqueues or fetches a job, so that it can be interrupted reliably.

@@ -1,5 +1,4 @@
 use chrono::TimeDelta;
-use reqwest::StatusCode;
 use slowlight_server::content::{Item, delete_item, save_item};
 
 use super::fixtures::{create_message, list_items, list_titles, publish_item, schedule_item};
@@ -65,9 +64,7 @@ async fn invalid_paging_parameter_is_named() {
         ("cursor", "yesterday"),
         ("cursor", "-999999999999999999_00000000-0000-0000-0000-000000000000"),
     ] {
-        let response = app.get(&format!("/messages?{name}={value}")).fetch().await;
-        response.assert_error(StatusCode::UNPROCESSABLE_ENTITY, "invalid_input");
-        assert_eq!(response.json()["field"], name);
+        app.get(&format!("/messages?{name}={value}")).fetch().await.assert_invalid_field(name);
     }
 }
 

@@ -20,7 +20,7 @@ pub use server_process::{ServerProcess, create_serve_command};
 pub use smtp_server::{SmtpBehavior, SmtpServer};
 
 /// Bounds every wait, so that a failing test ends. No test measures time with it.
-const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 const POLL_INTERVAL: Duration = Duration::from_millis(50);
 
 pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {

@@ -84,7 +84,7 @@ impl PaymentGateway for FakeGateway {
     }
 
     async fn get_status(&self, payment_id: Uuid) -> anyhow::Result<CheckoutStatus> {
-        // A restart of the development server forgets its checkouts.
+        // Checkouts are not persisted across restarts of the development server.
         let status = self.find_checkout(payment_id).map_or(CheckoutStatus::Declined, |checkout| checkout.status);
         self.send_response(status).await
     }

@@ -6,9 +6,9 @@ use crate::{
         content::{
             section::{EditableDocument, Section},
             uploads::Uploads,
-            values::{Choices, find_label, format_choice, format_optional, parse_choice},
         },
         page::Form,
+        values::{Choices, find_label, format_choice, format_optional, parse_choice},
     },
     content::{ContentKind, message::MessageDocument, settings::AppSettingsDocument},
     error::ApiResult,

@@ -3,9 +3,9 @@ use crate::{
         content::{
             section::{EditableDocument, Section},
             uploads::Uploads,
-            values::{Choices, format_choice, format_list, parse_choice, parse_list},
         },
         page::Form,
+        values::{Choices, format_choice, format_list, parse_choice, parse_list},
     },
     content::{product::ProductDocument, settings::AppSettingsDocument},
     error::ApiResult,

@@ -9,9 +9,9 @@ use crate::{
         content::{
             section::{EditableDocument, Section},
             uploads::{Uploads, require_value},
-            values::{format_choice, format_optional, parse_choice, parse_year},
         },
         page::{Form, format_count},
+        values::{format_choice, format_optional, parse_choice, parse_year},
     },
     content::{
         release::ReleaseDocument,

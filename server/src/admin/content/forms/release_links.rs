@@ -3,6 +3,7 @@
 use url::Url;
 
 use crate::{
+    admin::values::parse_lines,
     content::release::ReleaseLink,
     input::{HttpUrl, InvalidValue},
 };
@@ -26,10 +27,7 @@ pub fn format_links(links: &[ReleaseLink]) -> String {
 }
 
 pub fn parse_links(text: &str) -> Result<Vec<ReleaseLink>, InvalidValue> {
-    let lines = text.lines().map(str::trim).zip(1..).filter(|(line, _)| !line.is_empty());
-    lines
-        .map(|(line, number)| parse_link(line).map_err(|error| InvalidValue::new(format!("Line {number}: {error}"))))
-        .collect()
+    parse_lines(text.lines(), parse_link)
 }
 
 fn parse_link(line: &str) -> Result<ReleaseLink, InvalidValue> {

@@ -5,9 +5,9 @@ use crate::{
         content::{
             section::{EditableDocument, Section},
             uploads::Uploads,
-            values::{Choices, find_label, format_choice, format_optional, parse_choice, parse_date},
         },
         page::Form,
+        values::{Choices, find_label, format_choice, format_optional, parse_choice, parse_date},
     },
     content::{settings::AppSettingsDocument, story_entry::StoryEntryDocument},
     error::ApiResult,

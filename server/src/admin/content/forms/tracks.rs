@@ -2,11 +2,9 @@
 
 use crate::{
     admin::{
-        content::{
-            uploads::{Uploads, get_track_id},
-            values::{format_duration, parse_duration_sec},
-        },
+        content::uploads::{Uploads, get_track_id},
         page::Form,
+        values::{format_duration, parse_duration_sec},
     },
     content::{Title, release::TrackDocument},
     error::{ApiError, ApiResult},

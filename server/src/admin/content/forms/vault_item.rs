@@ -3,9 +3,9 @@ use crate::{
         content::{
             section::{EditableDocument, Section},
             uploads::{Uploads, require_value},
-            values::{Choices, find_label, format_choice, format_size, parse_choice},
         },
         page::Form,
+        values::{Choices, find_label, format_choice, format_size, parse_choice},
     },
     content::{
         settings::AppSettingsDocument,

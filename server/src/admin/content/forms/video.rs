@@ -3,11 +3,11 @@ use crate::{
         content::{
             section::{EditableDocument, Section},
             uploads::{Uploads, require_value},
-            values::{
-                Choices, find_label, format_choice, format_duration, format_optional, parse_choice, parse_duration_sec,
-            },
         },
         page::Form,
+        values::{
+            Choices, find_label, format_choice, format_duration, format_optional, parse_choice, parse_duration_sec,
+        },
     },
     content::{
         settings::AppSettingsDocument,

@@ -10,7 +10,7 @@ use crate::{
 /// Encodes `{"version":1,"name":"Corona"}`.
 const PRESET_LINK: &str = "slowlight://preset/eyJ2ZXJzaW9uIjoxLCJuYW1lIjoiQ29yb25hIn0";
 
-/// Publishes `values`, checks that the reopened form shows them and saves without a change, and returns the served item.
+/// Publishes `values`, checks that the reopened form shows them and saves unchanged, and returns the served item.
 async fn assert_round_trip(app: &TestApp, section: &str, api_path: &str, values: &[(&str, &str)]) -> Value {
     let new_form = ContentForm::open(app, &format!("{section}/new")).await;
     new_form.submit(app, &[values, &[("status", "published")]].concat()).await.assert_contains("” is published.");

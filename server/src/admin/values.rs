@@ -34,6 +34,17 @@ pub fn parse_list<T: FromStr<Err = InvalidValue>>(text: &str) -> Result<Vec<T>, 
     text.split([',', ';']).filter(|element| !element.trim().is_empty()).map(str::parse).collect()
 }
 
+/// Skips blank lines. An error starts with the number of its line.
+pub fn parse_lines<'a, T>(
+    lines: impl Iterator<Item = &'a str>,
+    parse_line: impl Fn(&str) -> Result<T, InvalidValue>,
+) -> Result<Vec<T>, InvalidValue> {
+    let numbered_lines = lines.map(str::trim).zip(1..).filter(|(line, _)| !line.is_empty());
+    numbered_lines
+        .map(|(line, number)| parse_line(line).map_err(|error| InvalidValue::new(format!("Line {number}: {error}"))))
+        .collect()
+}
+
 pub fn format_list(elements: &[impl Display]) -> String {
     elements.iter().map(ToString::to_string).collect::<Vec<_>>().join(", ")
 }
