@@ -29,7 +29,14 @@ const phoneProjects = ["ios", "android"].map((platform) => ({
     testEnvironment: "<rootDir>/test/environment.js",
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper,
-    transform: { "\\.flac$": "jest-expo/src/preset/assetFileTransformer.js" },
+    transform: {
+        // As in the app's bundles, so that a screen which React Compiler's memoization leaves stale fails its test.
+        "\\.[jt]sx?$": [
+            "babel-jest",
+            { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+        ],
+        "\\.flac$": "jest-expo/src/preset/assetFileTransformer.js",
+    },
     setupFiles: [
         "@shopify/react-native-skia/jestSetup.js",
         "react-native-gesture-handler/jestSetup",
