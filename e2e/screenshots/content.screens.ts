@@ -87,7 +87,7 @@ test("Search and Settings", async ({ page, captureScreen }) => {
     await openLibraryScreen(page, "Settings");
     await captureScreen("settings");
     await page.getByRole("switch", { name: /^Vault news/ }).click();
-    await pressButton(page, "Don't allow");
+    await pressButton(page, "Don’t allow");
     await page.getByText("Inbox only").scrollIntoViewIfNeeded();
     await captureScreen("settings-permission-denied");
     await pressButton(page, /^Privacy/);

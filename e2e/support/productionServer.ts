@@ -16,7 +16,7 @@ const EDITOR_EMAIL = "studio@slowlight.example";
 
 export const PRODUCTION_URL = `http://127.0.0.1:${PORT}`;
 
-export interface ProductionServer {
+interface ProductionServer {
     editor: EditorAccount;
     sentEmails: string[];
 }

@@ -5,7 +5,7 @@ import { createInterface } from "node:readline";
 /** The server refuses every recipient at this domain. */
 export const REFUSED_EMAIL_DOMAIN = "mail.invalid";
 
-export interface SmtpServer {
+interface SmtpServer {
     url: string;
     /** Headers and body of each accepted message, oldest first. */
     messages: string[];

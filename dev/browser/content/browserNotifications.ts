@@ -9,7 +9,7 @@ async function promptForPermission(): Promise<void> {
         title: "Allow Slowlight to send notifications?",
         message: "A phone shows its own prompt here. In this preview, notifications appear at the top of the app.",
         confirmLabel: "Allow",
-        cancelLabel: "Don't allow",
+        cancelLabel: "Don’t allow",
     });
     localStorage.setItem(PERMISSION_KEY, isGranted ? "granted" : "denied");
 }
