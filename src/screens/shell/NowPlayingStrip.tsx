@@ -13,16 +13,20 @@ import { openRoute } from "@/utils/navigation";
 interface NowPlayingStripProps {
     /** A compact strip takes no height from the screen, so it also shows on its source's screen. */
     isCompact?: boolean;
+    /** Puts the cover above the text, for a column too narrow to hold both in a row. */
+    isStacked?: boolean;
     className: string;
 }
 
-export function NowPlayingStrip({ isCompact, className }: NowPlayingStripProps): ReactElement | null {
+export function NowPlayingStrip({ isCompact, isStacked, className }: NowPlayingStripProps): ReactElement | null {
     const nowPlaying = useValue(nowPlaying$);
     const pathname = usePathname();
     if (!nowPlaying || (!isCompact && nowPlaying.href === pathname)) {
         return null;
     }
     const { title, subtitle, artwork, href } = nowPlaying;
+    const rowArtworkClass = isCompact ? "size-8" : "size-10";
+    const lineCount = isStacked ? 2 : 1;
 
     return (
         <View
@@ -30,24 +34,37 @@ export function NowPlayingStrip({ isCompact, className }: NowPlayingStripProps):
         >
             <Touchable
                 label={`Now playing: ${title}, ${subtitle}`}
-                className={mergeClasses("flex-1 flex-row items-center pl-1.5", isCompact ? "gap-2" : "gap-3 py-1.5")}
+                className={mergeClasses(
+                    "flex-1 flex-row items-center pl-1.5",
+                    isCompact ? "gap-2" : "gap-3 py-1.5",
+                    isStacked && "flex-col items-stretch p-2",
+                )}
                 onPress={() => openRoute(href)}
             >
-                <Artwork source={artwork} className={mergeClasses("rounded-lg", isCompact ? "size-8" : "size-10")} />
-                <View className="flex-1">
+                <Artwork
+                    source={artwork}
+                    className={mergeClasses("rounded-lg", isStacked ? "aspect-square w-full" : rowArtworkClass)}
+                />
+                <View className={isStacked ? "pr-9 pl-0.5" : "flex-1"}>
                     <Text
-                        numberOfLines={1}
+                        numberOfLines={lineCount}
                         maxFontSizeMultiplier={1.3}
                         className="font-semibold text-[14px] leading-[18px]"
                     >
                         {title}
                     </Text>
-                    <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                    <Text variant="caption" numberOfLines={lineCount} maxFontSizeMultiplier={1.3}>
                         {subtitle}
                     </Text>
                 </View>
             </Touchable>
-            <IconButton variant="plain" icon="stop" label={`Stop ${title}`} onPress={stopNowPlaying} />
+            <IconButton
+                variant="plain"
+                icon="stop"
+                label={`Stop ${title}`}
+                className={isStacked ? "absolute right-0 bottom-1" : undefined}
+                onPress={stopNowPlaying}
+            />
         </View>
     );
 }

@@ -12,7 +12,7 @@ import { COLORS } from "@/theme/colors";
 import { mergeClasses } from "@/utils/mergeClasses";
 
 export function Sidebar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-    const { sidebarWidth } = useLayout();
+    const { sidebarWidth, isLandscape } = useLayout();
     const pathname = usePathname();
     const selectedDestination =
         LIBRARY_DESTINATIONS.find(({ screen }) => pathname === `/${screen}`) ?? TABS[state.index];
@@ -59,7 +59,7 @@ export function Sidebar({ state, navigation, insets }: BottomTabBarProps): React
                 </Text>
                 <View role="tablist">{LIBRARY_DESTINATIONS.map(renderDestination)}</View>
             </ScrollView>
-            <NowPlayingStrip isCompact className="m-2.5" />
+            <NowPlayingStrip isCompact isStacked={!isLandscape} className="m-2.5" />
         </View>
     );
 }
