@@ -1,10 +1,10 @@
 import { useLayout } from "@/hooks/useLayout";
 
-/** The least width of a tile with a landscape picture: one column on a phone, three on its side, two on a tablet. */
+/** The least width of a tile with a landscape picture: one column upright, and two or three in landscape. */
 export function useWideTileWidth(): number {
     const { isTablet, isLandscape } = useLayout();
-    if (isLandscape) {
-        return isTablet ? 340 : 220;
+    if (isTablet) {
+        return 340;
     }
-    return 260;
+    return isLandscape ? 220 : 260;
 }

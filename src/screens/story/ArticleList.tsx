@@ -11,9 +11,9 @@ import { ArticleCard } from "@/screens/story/ArticleCard";
 import { refreshContent } from "@/systems/content/refreshContent";
 
 export function ArticleList({ entries }: { entries: StoryEntry[] }): ReactElement {
-    // On its side, a phone has too little height to read under the section control.
-    const { isTwoPane, isPhoneLandscape } = useLayout();
-    const { selectedItem, selectItem } = useListSelection(entries, "/stories", isTwoPane && !isPhoneLandscape);
+    // Anywhere but on a tablet in landscape, a pane is too narrow or too short for long text.
+    const { isTablet, isLandscape } = useLayout();
+    const { selectedItem, selectItem } = useListSelection(entries, "/stories", isTablet && isLandscape);
 
     return (
         <SplitView

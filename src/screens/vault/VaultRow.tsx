@@ -16,11 +16,12 @@ interface VaultRowProps {
     item: VaultItem;
     isSelected?: boolean;
     hasDescription?: boolean;
+    hasLargeArtwork?: boolean;
     onSelect: (item: VaultItem) => void;
 }
 
 /** Has 8 pt of its own padding at each side, so that the selection reaches into the page margin. */
-export function VaultRow({ item, isSelected, hasDescription, onSelect }: VaultRowProps): ReactElement {
+export function VaultRow({ item, isSelected, hasDescription, hasLargeArtwork, onSelect }: VaultRowProps): ReactElement {
     const { title, artwork, file, presetLink } = item;
     const subtitle = describeVaultItem(item);
 
@@ -34,7 +35,7 @@ export function VaultRow({ item, isSelected, hasDescription, onSelect }: VaultRo
                 <ContentImage
                     image={artwork}
                     placeholderIcon={VAULT_TYPE_ICONS[item.type]}
-                    className={hasDescription ? "size-20" : "size-14"}
+                    className={mergeClasses(hasDescription ? "size-20" : "size-14", hasLargeArtwork && "mr-2 size-36")}
                 />
                 <View className="flex-1">
                     <Text numberOfLines={2} className="font-semibold">

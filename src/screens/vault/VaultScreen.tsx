@@ -29,8 +29,10 @@ export function VaultScreen(): ReactElement {
     const vaultItems = useCollection("vaultItems")?.items ?? [];
     const { filteredItems, filterValue, filterChips } = useFilter(vaultItems, TYPE_OPTIONS, ({ type }) => type);
     const { isTwoPane, isTablet, isLandscape, contentWidth } = useLayout();
-    const { selectedItem, selectItem } = useListSelection(filteredItems, "/vault-items", isTwoPane);
-    const hasDescriptions = isTwoPane ? isTablet && isLandscape : contentWidth >= MIN_WIDTH_FOR_DESCRIPTIONS;
+    const hasDetailPane = isTwoPane && isLandscape;
+    const hasLargeArtwork = isTablet && !isLandscape;
+    const { selectedItem, selectItem } = useListSelection(filteredItems, "/vault-items", hasDetailPane);
+    const hasDescriptions = hasDetailPane ? isTablet : contentWidth >= MIN_WIDTH_FOR_DESCRIPTIONS;
 
     return (
         <Screen title="Vault">
@@ -66,6 +68,7 @@ export function VaultScreen(): ReactElement {
                                 item={item}
                                 isSelected={item === selectedItem}
                                 hasDescription={hasDescriptions}
+                                hasLargeArtwork={hasLargeArtwork}
                                 onSelect={selectItem}
                             />
                         )}
