@@ -1,4 +1,4 @@
-import { observable } from "@legendapp/state";
+import { type Observable, observable } from "@legendapp/state";
 import type { Timbre } from "@/audio/toolkit/keyboard";
 import { type Chord, listChords } from "@/music/chords";
 import { getProgression, PROGRESSIONS_PER_SCALE } from "@/music/progressions";
@@ -18,6 +18,8 @@ import { toolSettings$ } from "@/systems/toolkit/toolSettings";
 export const heldNotes$ = observable<number[]>([]);
 
 const tappedDegreeIndex$ = observable<number | null>(null);
+/** Changes once a chord, whereas the position changes on each tick. */
+const chordIndex$: Observable<number> = observable(() => Math.floor(progressionPosition$.get()));
 const notesByTouchId = new Map<number, number>();
 
 function getTimbre(): Timbre {
@@ -34,13 +36,13 @@ export function getProgressionChords(): Chord[] {
 }
 
 /** Null while the progression is stopped. */
-export const soundingChordIndex$ = observable(() =>
-    isSoundOn$.progression.get() ? Math.floor(progressionPosition$.get()) : null,
-);
+export function getSoundingChordIndex(): number | null {
+    return isSoundOn$.progression.get() ? chordIndex$.get() : null;
+}
 
 /** Returns the progression's sounding chord, or else the chord that was tapped last. */
 export function getHighlightedChord(): Chord | undefined {
-    const soundingChordIndex = soundingChordIndex$.get();
+    const soundingChordIndex = getSoundingChordIndex();
     if (soundingChordIndex !== null) {
         return getProgressionChords()[soundingChordIndex];
     }

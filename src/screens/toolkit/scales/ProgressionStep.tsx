@@ -7,7 +7,7 @@ import { Text } from "@/components/Text";
 import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import type { Chord } from "@/music/chords";
 import { TOOL_COLORS } from "@/screens/toolkit/toolColors";
-import { soundingChordIndex$ } from "@/systems/toolkit/scalesTool";
+import { getSoundingChordIndex } from "@/systems/toolkit/scalesTool";
 import { progressionPosition$ } from "@/systems/toolkit/toolkitAudio";
 
 /** The position arrives once a tick, and the bar interpolates between ticks. */
@@ -19,7 +19,7 @@ interface ProgressionStepProps {
 }
 
 export function ProgressionStep({ chord, chordIndex }: ProgressionStepProps): ReactElement {
-    const isSounding = useValue(soundingChordIndex$) === chordIndex;
+    const isSounding = useValue(getSoundingChordIndex) === chordIndex;
     const isScreenVisible = useIsScreenVisible();
     const progress = useValue(() => (isSounding && isScreenVisible ? progressionPosition$.get() % 1 : 0));
     const animatedProgress = useDerivedValue(() => (progress === 0 ? 0 : withTiming(progress, TICK_TIMING)));
