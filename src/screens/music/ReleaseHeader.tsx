@@ -9,6 +9,8 @@ import { ReleaseButtons } from "@/screens/music/ReleaseButtons";
 import { describeRelease, describeTracks, joinDetails } from "@/systems/content/descriptions";
 import { mergeClasses } from "@/utils/mergeClasses";
 
+const MAX_DISPLAY_TITLE_LENGTH = 24;
+
 function getCoverSize({ isTwoPane, isPhoneLandscape, contentWidth }: Layout): number {
     if (isPhoneLandscape) {
         return 148;
@@ -44,7 +46,7 @@ export function ReleaseHeader({ release }: { release: Release }): ReactElement {
                     className={mergeClasses(
                         "font-bold",
                         !isTwoPane && "text-center",
-                        isTablet && "text-[40px] leading-[48px]",
+                        isTablet && release.title.length <= MAX_DISPLAY_TITLE_LENGTH && "text-[40px] leading-[48px]",
                     )}
                 >
                     {release.title}

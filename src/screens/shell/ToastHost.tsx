@@ -14,6 +14,7 @@ import { COLORS } from "@/theme/colors";
 const TONE_ICONS = { success: "checkmark-circle", info: "information-circle", error: "alert-circle" } as const;
 // Clears the tabs and the now-playing strip or transport above them.
 const BOTTOM_OFFSET = 136;
+const TOP_OFFSET = 8;
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
 
@@ -21,9 +22,13 @@ export function ToastHost(): ReactElement {
     const toast = useValue(toast$);
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardState((state) => state.height);
-    const { sidebarWidth } = useLayout();
+    const { sidebarWidth, isPhoneLandscape } = useLayout();
     const tone = toast?.tone ?? "success";
     const action = toast?.action;
+    // On a phone in landscape, the bottom offset would reach the middle of the screen.
+    const verticalPosition = isPhoneLandscape
+        ? { top: insets.top + TOP_OFFSET }
+        : { bottom: Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight) };
 
     useEffect(() => {
         if (toast) {
@@ -39,7 +44,7 @@ export function ToastHost(): ReactElement {
         <View
             pointerEvents="box-none"
             className="absolute right-0 items-center px-4 pb-2"
-            style={{ bottom: Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight), left: sidebarWidth }}
+            style={{ ...verticalPosition, left: sidebarWidth }}
         >
             <AnimatePresence>
                 {toast ? (

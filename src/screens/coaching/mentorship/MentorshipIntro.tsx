@@ -19,7 +19,7 @@ export function MentorshipIntro(): ReactElement {
                 subject="mentorship"
                 title="Finish what you start"
                 subtitle="Work on your own tracks with Slowlight."
-                className={mergeClasses("pt-8", isTablet && "min-h-80", isLandscape && "grow")}
+                className={mergeClasses("pt-8", isTablet && "min-h-56", isLandscape && "grow")}
             />
             {isTablet && (
                 <Card>

@@ -4,6 +4,7 @@ import { IconButton } from "@/components/IconButton";
 import { OptionList } from "@/components/OptionList";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
+import { useLayout } from "@/hooks/useLayout";
 import { TimedButton } from "@/screens/soundscape/transport/TimedButton";
 import { getServices } from "@/services/services";
 import { setSleepTimer, sleepTimer$ } from "@/systems/playback/sleepTimer";
@@ -17,6 +18,7 @@ function formatTimerOption(minutes: number | null): string {
 export function SleepTimerButton(): ReactElement {
     const minutes = useValue(sleepTimer$.minutes);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const { isPhoneLandscape } = useLayout();
     const isSet = minutes !== null;
 
     return (
@@ -32,6 +34,7 @@ export function SleepTimerButton(): ReactElement {
                 <Text className="text-muted">The music fades over the last 30 seconds.</Text>
                 <OptionList
                     label="Stop after"
+                    columnCount={isPhoneLandscape ? 2 : 1}
                     options={[null, ...getServices().sleepTimerMinutes].map((value) => ({
                         value,
                         label: formatTimerOption(value),
