@@ -67,8 +67,10 @@ export function createVoicePool(audio: AudioEnvironment, output: GainNode, maxVo
             const pan = Math.round((options.pan ?? 0) / PAN_STEP) * PAN_STEP;
             const position = positionsByPan.get(pan) ?? createPosition(pan);
             const envelope = position.idleEnvelopes.pop() ?? createEnvelope(position);
-            const gain = pan === 0 ? options.gain * CENTER_PAN_GAIN : options.gain;
-            const voice = startVoice(audio.context, envelope, { ...options, gain });
+            const panGain = pan === 0 ? CENTER_PAN_GAIN : 1;
+            const gain = options.gain * panGain;
+            const finalGain = (options.finalGain ?? options.gain) * panGain;
+            const voice = startVoice(audio.context, envelope, { ...options, gain, finalGain });
             channelsByVoice.set(voice, { envelope, position });
             return voice;
         },

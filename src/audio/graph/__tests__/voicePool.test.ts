@@ -99,3 +99,11 @@ test("scaling playback rates retunes a sounding voice", async () => {
 
     expect(measureToneDb(sliceSeconds(left, 1), TONE_HZ / 2)).toBeGreaterThan(-14);
 });
+
+test("a centered voice holds its level when its final gain equals its gain", async () => {
+    const { left } = await renderPool(3, {
+        0: (pool) => pool.play({ isLooping: true, durationSec: 2.5, gain: 0.5, finalGain: 0.5 }),
+    });
+
+    expect(measurePeak(sliceSeconds(left, 2.3, 2.5))).toBeCloseTo(0.5 * Math.SQRT1_2, 2);
+});
