@@ -42,6 +42,10 @@ impl Config {
 
 #[derive(Args, Clone)]
 pub struct RateLimitConfig {
+    /// Writes of any kind outside the back office, per IP address in an hour
+    #[arg(long, env, default_value_t = Self::DEFAULT.hourly_writes_per_ip)]
+    #[arg(value_parser = value_parser!(i32).range(1..))]
+    pub hourly_writes_per_ip: i32,
     /// Holds per IP address in an hour
     #[arg(long, env, default_value_t = Self::DEFAULT.hourly_holds_per_ip, value_parser = value_parser!(i32).range(1..))]
     pub hourly_holds_per_ip: i32,
@@ -55,7 +59,8 @@ pub struct RateLimitConfig {
 }
 
 impl RateLimitConfig {
-    pub const DEFAULT: Self = Self { hourly_holds_per_ip: 30, daily_forms_per_ip: 10, daily_forms_per_email: 5 };
+    pub const DEFAULT: Self =
+        Self { hourly_writes_per_ip: 600, hourly_holds_per_ip: 30, daily_forms_per_ip: 10, daily_forms_per_email: 5 };
 }
 
 #[derive(Clone)]

@@ -2,6 +2,11 @@
 
 use std::net::{IpAddr, Ipv6Addr};
 
+use axum::{
+    extract::{Request, State},
+    middleware::Next,
+    response::Response,
+};
 use chrono::TimeDelta;
 use sqlx::PgExecutor;
 
@@ -50,6 +55,25 @@ pub async fn count_request(state: &AppState, executor: impl PgExecutor<'_>, limi
         return Err(ApiError::RateLimited { retry_after_seconds: counter.remaining_seconds });
     }
     Ok(())
+}
+
+/// Middleware that counts every write against `hourly_writes_per_ip`. `E` renders the refusal, as JSON or as a page.
+pub(crate) async fn limit_writes<E: From<ApiError>>(
+    State(state): State<AppState>,
+    client_ip: ClientIp,
+    request: Request,
+    next: Next,
+) -> Result<Response, E> {
+    if !request.method().is_safe() {
+        let limit = RateLimit {
+            name: "writes per IP address",
+            subject: get_ip_subject(client_ip),
+            max_request_count: state.config.rate_limits.hourly_writes_per_ip,
+            window: TimeDelta::hours(1),
+        };
+        count_request(&state, &state.pool, limit).await?;
+    }
+    Ok(next.run(request).await)
 }
 
 pub(crate) async fn delete_expired_counters(state: &AppState) -> sqlx::Result<()> {

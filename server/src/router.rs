@@ -30,7 +30,7 @@ use crate::{
     error::{ApiError, ApiResult, ErrorBody, ErrorCode},
     events, health,
     input::DEVICE_ID_HEADER,
-    media, mentorship, offers, slots,
+    media, mentorship, offers, rate_limit, slots,
     state::AppState,
     static_files, telemetry,
 };
@@ -46,7 +46,8 @@ struct ApiDocument;
 
 pub fn create_router(state: &AppState) -> Router {
     let api = Router::from(create_api_router())
-        .merge(bookings::create_page_router())
+        .route_layer(middleware::from_fn_with_state(state.clone(), rate_limit::limit_writes::<ApiError>))
+        .merge(bookings::create_page_router(state))
         .merge(static_files::create_router())
         .method_not_allowed_fallback(async || ApiError::from(ErrorCode::MethodNotAllowed))
         .fallback(async || ApiError::from(ErrorCode::NotFound))

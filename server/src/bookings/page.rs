@@ -20,6 +20,7 @@ use crate::{
     mail::{InviteMethod, create_invite},
     offers::get_settings,
     payments::PaymentMethod,
+    rate_limit,
     state::AppState,
 };
 
@@ -61,12 +62,13 @@ impl IntoResponse for ErrorPage {
     }
 }
 
-pub fn create_page_router() -> Router<AppState> {
+pub fn create_page_router(state: &AppState) -> Router<AppState> {
     Router::new()
         .route("/booking/{token}", get(show_booking))
         .route("/booking/{token}/invite.ics", get(download_invite))
         // Mail scanners follow links, so only a POST cancels.
         .route("/booking/{token}/cancel", post(cancel_booking))
+        .route_layer(middleware::from_fn_with_state(state.clone(), rate_limit::limit_writes::<ErrorPage>))
         .route_layer(middleware::map_response(async |response: Response| (PAGE_HEADERS, response)))
 }
 

@@ -5,7 +5,7 @@ use slowlight_server::{config::RateLimitConfig, slots::SlotKind};
 use uuid::Uuid;
 
 use crate::support::{
-    RequestExt, TestApp,
+    Device, RequestExt, TestApp,
     coaching::{ONE_WEEK, create_application_form, create_booking_form, set_field},
 };
 
@@ -19,6 +19,13 @@ async fn spawn_with_one_hold_per_ip(trusted_proxy_count: usize) -> TestApp {
         config.trusted_proxy_count = trusted_proxy_count;
     })
     .await
+}
+
+/// The hold and the submission of one booking use up the limit.
+async fn spawn_at_write_limit() -> (TestApp, Device, Value) {
+    let app = TestApp::spawn_coaching_with(|config, _| config.rate_limits.hourly_writes_per_ip = 2).await;
+    let (device, booking) = app.create_booking(SlotKind::Consult).await;
+    (app, device, booking)
 }
 
 async fn is_hold_limited(app: &TestApp, forwarded_for: &str) -> bool {
@@ -121,6 +128,49 @@ async fn booking_can_be_rescheduled_5_times_a_day() {
     }
 
     assert_eq!(statuses, [200, 200, 200, 200, 200, 429]);
+}
+
+#[tokio::test]
+async fn writes_of_every_kind_share_one_limit() {
+    let (_app, device, booking) = spawn_at_write_limit().await;
+
+    for response in [
+        device.release_hold(Uuid::new_v4()).await,
+        device.tick_checklist_item(&booking, 0).await,
+        device.cancel_booking(&booking).await,
+        device.erase_data().await,
+    ] {
+        response.assert_error(StatusCode::TOO_MANY_REQUESTS, "rate_limited");
+    }
+}
+
+#[tokio::test]
+async fn write_limit_does_not_apply_to_reads() {
+    let (_app, device, booking) = spawn_at_write_limit().await;
+
+    assert_eq!(device.reload_booking(&booking).await, booking);
+}
+
+#[tokio::test]
+async fn write_limit_resets_after_an_hour() {
+    let (app, device, booking) = spawn_at_write_limit().await;
+
+    app.clock.advance(TimeDelta::minutes(59));
+    assert_eq!(device.cancel_booking(&booking).await.status, StatusCode::TOO_MANY_REQUESTS);
+
+    app.clock.advance(TimeDelta::minutes(1));
+    assert_eq!(device.cancel_booking(&booking).await.status, StatusCode::OK);
+}
+
+#[tokio::test]
+async fn private_link_reports_the_write_limit_as_a_page() {
+    let (app, _, _) = spawn_at_write_limit().await;
+
+    let page = app.post(&(app.get_booking_page_url().await + "/cancel")).fetch().await;
+
+    assert_eq!(page.status, StatusCode::TOO_MANY_REQUESTS);
+    assert_eq!(page.headers["content-type"], "text/html; charset=utf-8");
+    assert!(page.text().contains("Too many requests"));
 }
 
 #[tokio::test]

@@ -35,6 +35,7 @@ pub fn create_serve_command(database: &TestDatabase, smtp_server: &SmtpServer, m
         .env("SMTP_URL", &smtp_server.url)
         .env("MAIL_FROM", MAIL_FROM)
         .env("MEDIA_DIRECTORY", media_directory)
+        .env("HOURLY_WRITES_PER_IP", RAISED_RATE_LIMIT.to_string())
         .env("HOURLY_HOLDS_PER_IP", RAISED_RATE_LIMIT.to_string())
         .env("DAILY_FORMS_PER_IP", RAISED_RATE_LIMIT.to_string())
         .kill_on_drop(true);

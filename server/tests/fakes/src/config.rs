@@ -18,6 +18,7 @@ pub fn create_config(public_url: Url, media_directory: PathBuf) -> Config {
         mail_from: MAIL_FROM.parse().expect("MAIL_FROM is a mailbox"),
         trusted_proxy_count: 0,
         rate_limits: RateLimitConfig {
+            hourly_writes_per_ip: RAISED_RATE_LIMIT,
             hourly_holds_per_ip: RAISED_RATE_LIMIT,
             daily_forms_per_ip: RAISED_RATE_LIMIT,
             daily_forms_per_email: RAISED_RATE_LIMIT,
