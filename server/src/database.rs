@@ -9,6 +9,8 @@ use crate::input::DeviceId;
 
 /// Shorter than the request timeout, so that a database outage is reported as such.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+/// SQLx pings a connection on release, so one that is reused within this time needs no second ping.
+const MAX_IDLE_TIME_WITHOUT_PING: Duration = Duration::from_millis(1);
 
 #[derive(Args, Clone)]
 pub struct DatabaseConfig {
@@ -28,10 +30,20 @@ pub async fn connect_and_migrate(config: &DatabaseConfig) -> anyhow::Result<PgPo
     let pool = PgPoolOptions::new()
         .max_connections(config.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| Box::pin(check_connection(connection, metadata.idle_for)))
         .connect_lazy(&config.database_url)?;
     PostgresStorage::setup(&pool).await.context("cannot migrate the job queue")?;
     sqlx::migrate!().run(&pool).await.context("cannot migrate the database")?;
     Ok(pool)
+}
+
+/// An error makes the pool replace `connection`.
+async fn check_connection(connection: &mut PgConnection, idle_time: Duration) -> sqlx::Result<bool> {
+    if idle_time > MAX_IDLE_TIME_WITHOUT_PING {
+        connection.ping().await?;
+    }
+    Ok(true)
 }
 
 /// Begins a transaction that runs after the device's other transactions, in any process.

@@ -9,13 +9,8 @@ use axum::{
     routing::get,
 };
 use tower_http::{
-    catch_panic::CatchPanicLayer,
-    compression::CompressionLayer,
-    cors::CorsLayer,
-    set_header::SetResponseHeaderLayer,
-    trace::{DefaultOnResponse, TraceLayer},
+    catch_panic::CatchPanicLayer, compression::CompressionLayer, cors::CorsLayer, set_header::SetResponseHeaderLayer,
 };
-use tracing::Level;
 use utoipa::{
     OpenApi,
     openapi::{
@@ -51,24 +46,25 @@ pub fn create_router(state: &AppState) -> Router {
         .merge(static_files::create_router())
         .method_not_allowed_fallback(async || ApiError::from(ErrorCode::MethodNotAllowed))
         .fallback(async || ApiError::from(ErrorCode::NotFound))
-        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
-        .layer(middleware::from_fn(enforce_timeout))
-        // A cache does not know that X-Device-Id is a credential.
-        .layer(SetResponseHeaderLayer::if_not_present(header::CACHE_CONTROL, HeaderValue::from_static("no-store")))
-        .layer(CompressionLayer::new());
-    let trace = TraceLayer::new_for_http()
-        .make_span_with(telemetry::create_request_span)
-        .on_response(DefaultOnResponse::new().level(Level::INFO));
+        .layer((
+            CompressionLayer::new(),
+            // A cache does not know that X-Device-Id is a credential.
+            SetResponseHeaderLayer::if_not_present(header::CACHE_CONTROL, HeaderValue::from_static("no-store")),
+            middleware::from_fn(enforce_timeout),
+            DefaultBodyLimit::max(MAX_BODY_BYTES),
+        ));
 
-    // A layer applies only to the routes above it.
+    // A layer applies only to the routes above it. In a tuple, the first layer is the outermost.
     api.merge(media::create_router())
         // Any origin is safe here: the API's only credential is a header, which a browser never adds by itself.
         .layer(CorsLayer::permissive().max_age(CORS_MAX_AGE))
         .nest("/admin", admin::create_router(state))
         .route("/admin/", get(Redirect::permanent("/admin")))
-        .layer(SetResponseHeaderLayer::overriding(header::X_CONTENT_TYPE_OPTIONS, HeaderValue::from_static("nosniff")))
-        .layer(CatchPanicLayer::new())
-        .layer(trace)
+        .layer((
+            middleware::from_fn(telemetry::log_request),
+            CatchPanicLayer::new(),
+            SetResponseHeaderLayer::overriding(header::X_CONTENT_TYPE_OPTIONS, HeaderValue::from_static("nosniff")),
+        ))
         .with_state(state.clone())
 }
 

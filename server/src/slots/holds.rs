@@ -22,8 +22,10 @@ pub(super) async fn list_open_slots(
 ) -> sqlx::Result<Vec<Slot>> {
     let now = state.clock.now();
     let earliest_start = from.unwrap_or(now).max(now + LEAD_TIME);
+    // Fetching through the pool would pass every row through one more stream.
+    let mut connection = state.pool.acquire().await?;
     sqlx::query_file_as!(Slot, "src/slots/list_open_slots.sql", earliest_start, now, device_id.map(|id| id.0))
-        .fetch_all(&state.pool)
+        .fetch_all(&mut *connection)
         .await
 }
 

@@ -1,4 +1,10 @@
-use axum::{Json, extract::State, http::StatusCode};
+use anyhow::Context;
+use axum::{
+    Json,
+    extract::State,
+    http::{StatusCode, header},
+    response::IntoResponse,
+};
 use chrono::{DateTime, SecondsFormat, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -76,10 +82,13 @@ async fn list_slots(
     State(state): State<AppState>,
     device_id: Option<DeviceId>,
     ApiQuery(query): ApiQuery<SlotQuery>,
-) -> ApiResult<Json<Vec<SlotBody>>> {
+) -> ApiResult<impl IntoResponse> {
     let slots = holds::list_open_slots(&state, device_id, query.from).await?;
     let now = state.clock.now();
-    Ok(Json(slots.into_iter().map(|slot| SlotBody::new(slot, now)).collect()))
+    let bodies: Vec<SlotBody> = slots.into_iter().map(|slot| SlotBody::new(slot, now)).collect();
+    // `Json` writes each token through `BytesMut`, which is slower than a `Vec` for a list this long.
+    let json = serde_json::to_vec(&bodies).context("cannot serialize the slots")?;
+    Ok(([(header::CONTENT_TYPE, "application/json")], json))
 }
 
 /// Holds a slot for 10 minutes and releases the device's previous hold.
