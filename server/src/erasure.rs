@@ -54,6 +54,6 @@ async fn erase_device(state: &AppState, device_id: DeviceId) -> ApiResult<()> {
     .execute(&mut *transaction)
     .await?;
     sqlx::query!("DELETE FROM applications WHERE device_id = $1", device_id.0).execute(&mut *transaction).await?;
-    events::notify(&mut *transaction, Change::Bookings(device_id)).await?;
+    events::notify_change(&mut *transaction, Change::Bookings(device_id)).await?;
     Ok(transaction.commit().await?)
 }

@@ -1,6 +1,7 @@
 //! Slowlight's HTTP API, background jobs and back office.
 //!
-//! An entry point builds a [`state::AppState`] from a configuration and its services, then calls [`server::run`].
+//! An entry point builds a [`state::AppState`] from a configuration and its services, then calls
+//! [`server::serve_until_shutdown`].
 
 pub mod admin;
 pub mod bookings;

@@ -61,5 +61,5 @@ async fn run_server(options: ServeOptions) -> anyhow::Result<()> {
     let listener = TcpListener::bind((options.host, options.port))
         .await
         .with_context(|| format!("cannot listen on {}:{}", options.host, options.port))?;
-    server::run(listener, router::create_router(&state), state).await
+    server::serve_until_shutdown(listener, router::create_router(&state), state).await
 }

@@ -11,7 +11,7 @@ use crate::{jobs, state::AppState};
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
 /// Serves HTTP and runs jobs until SIGINT or SIGTERM, then lets the requests and jobs in progress finish.
-pub async fn run(listener: TcpListener, router: Router, state: AppState) -> anyhow::Result<()> {
+pub async fn serve_until_shutdown(listener: TcpListener, router: Router, state: AppState) -> anyhow::Result<()> {
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
     let shutdown_deadline = async {

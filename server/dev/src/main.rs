@@ -83,7 +83,7 @@ async fn run_server(options: Options) -> anyhow::Result<()> {
         .merge(checkout::create_router(state.clone(), gateway))
         .merge(mailbox::create_router(mailer));
     tracing::info!("sent e-mail is at {}", state.config.get_public_url("/dev/mailbox"));
-    server::run(listener, router, state).await
+    server::serve_until_shutdown(listener, router, state).await
 }
 
 fn prepare_media_directory(parent_directory: &Path, pool: &PgPool, should_reset: bool) -> anyhow::Result<PathBuf> {

@@ -39,7 +39,7 @@ pub async fn cancel_booking(
     .execute(&mut *connection)
     .await?;
     payments::request_refund(connection, booking.id, now).await?;
-    events::notify(&mut *connection, Change::Slots).await?;
+    events::notify_change(&mut *connection, Change::Slots).await?;
 
     // No e-mail announces a checkout, so none announces that it was abandoned.
     let is_checkout = booking.payment.as_ref().is_some_and(|payment| payment.method == PaymentMethod::Checkout);
@@ -81,7 +81,7 @@ pub(super) async fn announce_event(
 /// Sends a `bookings` event to the student's device.
 pub async fn notify_student(connection: &mut PgConnection, booking: &Booking) -> sqlx::Result<()> {
     match &booking.student {
-        Some(student) => events::notify(connection, Change::Bookings(student.device_id)).await,
+        Some(student) => events::notify_change(connection, Change::Bookings(student.device_id)).await,
         None => Ok(()),
     }
 }

@@ -4,7 +4,7 @@ use uuid::Uuid;
 use super::{Document, Item};
 use crate::{
     error::{ApiResult, ErrorCode},
-    events::{Change, notify},
+    events::{Change, notify_change},
     jobs::{Job, enqueue_job},
     media::delete_unreferenced_media,
     state::AppState,
@@ -70,7 +70,7 @@ pub async fn save_item<D: Document>(state: &AppState, item: Item<D>) -> ApiResul
     if let Some(published_at) = item.published_at.filter(|published_at| *published_at > now) {
         enqueue_job(&mut transaction, Job::Notify(Change::Content), published_at).await?;
     }
-    notify(&mut *transaction, Change::Content).await?;
+    notify_change(&mut *transaction, Change::Content).await?;
     transaction.commit().await?;
     Ok(Item { revision: Some(revision), ..item })
 }
@@ -88,7 +88,7 @@ pub async fn delete_item(state: &AppState, id: Uuid, expected_revision: i64) -> 
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or(ErrorCode::EditConflict)?;
-    notify(&mut *transaction, Change::Content).await?;
+    notify_change(&mut *transaction, Change::Content).await?;
     transaction.commit().await?;
 
     delete_unreferenced_media(state, &media_ids).await;

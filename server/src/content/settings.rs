@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use super::{CourseLink, collection::create_conditional_response};
 use crate::{
     error::{ApiResult, ErrorCode},
-    events::{Change, notify},
+    events::{Change, notify_change},
     input::Line,
     state::AppState,
 };
@@ -67,7 +67,7 @@ pub async fn save_app_settings(pool: &PgPool, settings: &AppSettingsDocument, ex
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or(ErrorCode::EditConflict)?;
-    notify(&mut *transaction, Change::Content).await?;
+    notify_change(&mut *transaction, Change::Content).await?;
     Ok(transaction.commit().await?)
 }
 

@@ -1,4 +1,4 @@
-//! Change notifications: a transaction calls [`notify`], and every process forwards it to its event streams.
+//! Change notifications: a transaction calls [`notify_change`], and every process forwards it to its event streams.
 
 mod hub;
 mod routes;
@@ -25,7 +25,7 @@ pub enum Change {
 }
 
 /// In a transaction, PostgreSQL delivers the notification at commit and drops it at rollback.
-pub async fn notify(executor: impl PgExecutor<'_>, change: Change) -> sqlx::Result<()> {
+pub async fn notify_change(executor: impl PgExecutor<'_>, change: Change) -> sqlx::Result<()> {
     sqlx::query!("SELECT FROM pg_notify($1, $2::jsonb::text)", CHANNEL, Json(change) as _).execute(executor).await?;
     Ok(())
 }

@@ -45,7 +45,7 @@ pub enum Job {
 impl Job {
     async fn run(self, state: &AppState) -> ApiResult<()> {
         match self {
-            Self::Notify(change) => Ok(events::notify(&state.pool, change).await?),
+            Self::Notify(change) => Ok(events::notify_change(&state.pool, change).await?),
             Self::SendEmail(email) => mail::send_email(state, email).await,
             Self::PollPayment { booking_id } => payments::poll_payment(state, booking_id).await,
             Self::RefundPayment { booking_id } => payments::refund_payment(state, booking_id).await,

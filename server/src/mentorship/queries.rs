@@ -59,6 +59,6 @@ pub async fn mark_reviewed(state: &AppState, application_id: Uuid) -> ApiResult<
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or(ErrorCode::NotFound)?;
-    events::notify(&mut *transaction, Change::Bookings(DeviceId(device_id))).await?;
+    events::notify_change(&mut *transaction, Change::Bookings(DeviceId(device_id))).await?;
     Ok(transaction.commit().await?)
 }

@@ -77,7 +77,7 @@ pub async fn update_settings(state: &AppState, expected_version: i32, input: Coa
     if result.rows_affected() == 0 {
         return Err(ErrorCode::EditConflict.into());
     }
-    events::notify(&mut *transaction, Change::Slots).await?;
+    events::notify_change(&mut *transaction, Change::Slots).await?;
     Ok(transaction.commit().await?)
 }
 

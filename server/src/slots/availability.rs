@@ -125,7 +125,7 @@ pub(super) async fn withdraw_unbooked_slots(
     )
     .fetch_all(&mut *connection)
     .await?;
-    events::notify(connection, Change::Slots).await?;
+    events::notify_change(connection, Change::Slots).await?;
     Ok(withdrawn_ids.len())
 }
 
@@ -150,6 +150,6 @@ async fn insert_slots(
     )
     .fetch_all(&mut *connection)
     .await?;
-    events::notify(connection, Change::Slots).await?;
+    events::notify_change(connection, Change::Slots).await?;
     Ok(slot_ids)
 }

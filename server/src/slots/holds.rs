@@ -67,7 +67,7 @@ pub(super) async fn hold_slot(
     .ok_or(ErrorCode::SlotUnavailable)?;
 
     enqueue_job(&mut transaction, Job::Notify(Change::Slots), now + HOLD_DURATION).await?;
-    events::notify(&mut *transaction, Change::Slots).await?;
+    events::notify_change(&mut *transaction, Change::Slots).await?;
     transaction.commit().await?;
     Ok(slot)
 }
@@ -118,7 +118,7 @@ pub async fn clear_hold(connection: &mut PgConnection, device_id: DeviceId, slot
     .execute(&mut *connection)
     .await?;
     if result.rows_affected() > 0 {
-        events::notify(connection, Change::Slots).await?;
+        events::notify_change(connection, Change::Slots).await?;
     }
     Ok(())
 }

@@ -1,6 +1,6 @@
 use chrono::TimeDelta;
 use slowlight_server::{
-    events::{Change, notify},
+    events::{Change, notify_change},
     jobs::{Job, enqueue_job},
 };
 
@@ -12,9 +12,9 @@ async fn rolled_back_change_is_not_announced() {
     let mut events = EventStream::open(app.get("/events")).await;
 
     let mut transaction = app.state.pool.begin().await.unwrap();
-    notify(&mut *transaction, Change::Slots).await.unwrap();
+    notify_change(&mut *transaction, Change::Slots).await.unwrap();
     transaction.rollback().await.unwrap();
-    notify(&app.state.pool, Change::Content).await.unwrap();
+    notify_change(&app.state.pool, Change::Content).await.unwrap();
 
     assert_eq!(events.read_event().await.unwrap(), "content");
 }
@@ -27,7 +27,7 @@ async fn scheduled_change_is_announced_at_its_time() {
     enqueue_job(&mut app.state.pool.acquire().await.unwrap(), Job::Notify(Change::Content), run_at).await.unwrap();
 
     app.run_due_jobs().await;
-    notify(&app.state.pool, Change::Slots).await.unwrap();
+    notify_change(&app.state.pool, Change::Slots).await.unwrap();
     app.clock.advance(TimeDelta::minutes(5));
     app.run_due_jobs().await;
 
@@ -43,7 +43,7 @@ async fn stream_resyncs_and_continues_after_the_database_connection_drops() {
     app.database.terminate_connections().await;
     assert_eq!(events.read_event().await.unwrap(), "resync");
 
-    notify(&app.state.pool, Change::Slots).await.unwrap();
+    notify_change(&app.state.pool, Change::Slots).await.unwrap();
     assert_eq!(events.read_event().await.unwrap(), "slots");
 }
 

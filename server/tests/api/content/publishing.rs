@@ -5,7 +5,7 @@ use slowlight_server::{
         settings::{load_app_settings, save_app_settings},
     },
     error::ErrorCode,
-    events::{Change, notify},
+    events::{Change, notify_change},
 };
 
 use super::fixtures::{create_message, list_titles, publish_item, schedule_item};
@@ -54,7 +54,7 @@ async fn reaching_a_publish_time_sends_the_content_event() {
     schedule_item(&app, create_message("Half speed"), TimeDelta::hours(1)).await;
     assert_eq!(events.read_event().await.unwrap(), "content");
     app.run_due_jobs().await;
-    notify(&app.state.pool, Change::Slots).await.unwrap();
+    notify_change(&app.state.pool, Change::Slots).await.unwrap();
     assert_eq!(events.read_event().await.unwrap(), "slots");
 
     app.clock.advance(TimeDelta::hours(1));

@@ -1,5 +1,5 @@
 use reqwest::{RequestBuilder, Response};
-use slowlight_server::events::{Change, notify};
+use slowlight_server::events::{Change, notify_change};
 
 use super::{TestApp, WAIT_TIMEOUT};
 
@@ -23,7 +23,7 @@ impl EventStream {
 
     /// Every event caused so far. Notifications arrive in order, so a `resync` sent now marks the end.
     pub async fn drain_events(&mut self, app: &TestApp) -> Vec<String> {
-        notify(&app.state.pool, Change::Unknown).await.unwrap();
+        notify_change(&app.state.pool, Change::Unknown).await.unwrap();
         let mut events = Vec::new();
         while let Some(event) = self.read_event().await.filter(|event| event != "resync") {
             events.push(event);
