@@ -1,10 +1,10 @@
 import { useLayout } from "@/hooks/useLayout";
 
-/** The least width of a tile with a landscape picture: one column upright, and two or three in landscape. */
+/** The least width of a tile with a landscape picture: one column on a phone, three on its side, two on a tablet. */
 export function useWideTileWidth(): number {
     const { isTablet, isLandscape } = useLayout();
-    if (isTablet) {
-        return 340;
+    if (isLandscape) {
+        return isTablet ? 340 : 220;
     }
-    return isLandscape ? 220 : 260;
+    return 260;
 }
