@@ -39,8 +39,8 @@ test("dragging a slider during playback renders no other component", async ({ pa
     await expect(page.getByRole("button", { name: "Stop", exact: true })).toHaveAttribute("aria-busy", "false");
     const slider = page.getByRole("slider", { name: "Pad" });
     const sliderRow = slider.locator("../..");
-    // A mouse that leaves the Stop button renders its hover state, which a finger never does.
-    await slider.hover();
+    // In a browser, the Stop button renders when it loses hover and focus. A click takes both before counting.
+    await slider.click();
 
     const { insideCount, outsideCount } = await countRenders(sliderRow, () => dragSlider(page, slider, -60));
 
